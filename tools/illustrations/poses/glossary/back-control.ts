@@ -1,0 +1,1 @@
+export { BACK_CONTROL as pose } from '../positions/back-control';

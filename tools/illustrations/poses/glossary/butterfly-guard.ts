@@ -1,0 +1,1 @@
+export { BUTTERFLY_GUARD as pose } from '../positions/butterfly-guard';

@@ -1,0 +1,1 @@
+export { CLOSED_GUARD as pose } from '../positions/closed-guard';

@@ -1,0 +1,1 @@
+export { HALF_GUARD as pose } from '../positions/half-guard';

@@ -1,0 +1,1 @@
+export { MOUNT as pose } from '../positions/mount';

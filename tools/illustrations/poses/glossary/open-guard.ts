@@ -1,0 +1,1 @@
+export { OPEN_GUARD as pose } from '../positions/open-guard';

@@ -1,0 +1,1 @@
+export { SIDE_CONTROL as pose } from '../positions/side-control';

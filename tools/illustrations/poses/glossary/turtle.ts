@@ -1,0 +1,1 @@
+export { TURTLE as pose } from '../positions/turtle';
