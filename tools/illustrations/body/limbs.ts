@@ -28,11 +28,29 @@ const TROUSER_LEG = {
   cuffInset: 7,
   seamRadius: 19,
 };
-/** Radians of bend at the knuckles and at the middle finger joints. */
-const FINGER_BENDS: Record<HandShape, readonly [number, number]> = {
-  flat: [0.08, 0.1],
-  open: [0.35, 0.5],
-  grip: [1, 1.35],
+type HandGeometry = {
+  /** Radians. */
+  knuckleBend: number;
+  middleBend: number;
+  /** In hand coordinates, with x toward the thumb side. */
+  thumbJoint: Vector3;
+  thumbTip: Vector3;
+};
+const HANDS: Record<HandShape, HandGeometry> = {
+  flat: { knuckleBend: 0.08, middleBend: 0.1, thumbJoint: [5, 5.4, 1], thumbTip: [6.3, 8.8, 1.5] },
+  open: { knuckleBend: 0.35, middleBend: 0.5, thumbJoint: [5, 5.4, 1], thumbTip: [6.3, 8.8, 1.5] },
+  grip: {
+    knuckleBend: 1,
+    middleBend: 1.35,
+    thumbJoint: [4.5, 5.8, 2.4],
+    thumbTip: [3.9, 8.8, 4.2],
+  },
+  clasp: {
+    knuckleBend: 0.9,
+    middleBend: 1.1,
+    thumbJoint: [4.4, 6, 0.5],
+    thumbTip: [4.9, 9.6, 1.6],
+  },
 };
 const FINGER_WIDTH = 1.95;
 
@@ -73,7 +91,7 @@ export function buildLimbPart({ role, frames, limbs }: Skeleton, name: LimbName)
 
 /** The four fingers are one slab in two segments; separate capsules would trace as lumps. */
 function createFingerFields(shape: HandShape): [proximal: DistanceField, distal: DistanceField] {
-  const [knuckleBend, middleBend] = FINGER_BENDS[shape];
+  const { knuckleBend, middleBend } = HANDS[shape];
   const createSegmentFrame = (origin: Vector3, angle: number) =>
     createFrame(
       origin,
@@ -93,11 +111,9 @@ function createFingerFields(shape: HandShape): [proximal: DistanceField, distal:
 export function buildHandPart({ role, pose, limbs }: Skeleton, name: ArmName): BodyPart {
   const { distalJoint, direction, extremity, side } = limbs[name];
   const shape = pose[name].hand ?? 'grip';
-  const thumbSide = -side;
-  const thumbJoint: Vector3 =
-    shape === 'grip' ? [thumbSide * 4.5, 5.8, 2.4] : [thumbSide * 5, 5.4, 1];
-  const thumbTip: Vector3 =
-    shape === 'grip' ? [thumbSide * 3.9, 8.8, 4.2] : [thumbSide * 6.3, 8.8, 1.5];
+  const toThumbSide = ([x, y, z]: Vector3): Vector3 => [-side * x, y, z];
+  const thumbJoint = toThumbSide(HANDS[shape].thumbJoint);
+  const thumbTip = toThumbSide(HANDS[shape].thumbTip);
   const [proximalFingers, distalFingers] = createFingerFields(shape);
   const palm: DistanceField = (x, y, z) =>
     measureRoundedBox(x, y - 5, z, 3.3 + y * 0.08, 4.6, 1.8, 1.7);
@@ -105,7 +121,7 @@ export function buildHandPart({ role, pose, limbs }: Skeleton, name: ArmName): B
     palm,
     proximalFingers,
     distalFingers,
-    createCapsuleField([thumbSide * 2, 2.5, 0.6], thumbJoint, 2, 1.4),
+    createCapsuleField(toThumbSide([2, 2.5, 0.6]), thumbJoint, 2, 1.4),
     createCapsuleField(thumbJoint, thumbTip, 1.35, 1.15),
   ];
   if (shape === 'grip') shapes.push(createCapsuleField([-1.6, 7.6, 2.6], [1.6, 7.6, 2.6], 2.3));

@@ -44,7 +44,7 @@ type LimbTargets = {
   isLocked?: boolean;
 };
 
-export type HandShape = 'grip' | 'open' | 'flat';
+export type HandShape = 'grip' | 'open' | 'flat' | 'clasp';
 export type FootShape = 'relaxed' | 'flat' | 'point' | 'hook' | 'toes';
 
 export type ArmPose = LimbTargets & {

@@ -4,7 +4,7 @@ export const guideEntry: GuideEntry = {
   title: 'Armbar from mount',
   summary: 'Isolate an arm that pushes on your chest, then straighten its elbow over your hips.',
   captions: [
-    'When they push on your chest, plant both hands on theirs, one on each side of that arm.',
+    'When they push you with one arm, plant both hands on their chest, one on each side of that arm.',
     'Hug the arm and turn to S-mount: one knee behind their head, the other leg under their far arm.',
     'Lean toward their legs and pass your leg over their face. Sit tight against the shoulder.',
     'Pinch your knees and lie back with their thumb pointing up. Lift your hips slowly.',

@@ -1,1 +1,4 @@
-export { TURTLE as pose } from '../positions/turtle';
+import { swapRoles } from '../../pose';
+import { TURTLE } from '../positions/turtle';
+
+export const pose = swapRoles(TURTLE);

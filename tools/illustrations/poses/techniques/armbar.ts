@@ -2,46 +2,51 @@ import { derivePose, opponent, performer, UP, type Pose } from '../../pose';
 import { MOUNT } from '../positions/mount';
 
 const trapArm = derivePose(MOUNT, {
-  camera: { yaw: -42, pitch: 24 },
+  camera: { yaw: -52, pitch: 24 },
   performer: {
-    position: [-15, 33, 0],
-    chest: { up: [-0.5, 1, 0], front: [-1, 0, 0] },
-    leftArm: { jointTarget: [-36, 50, 17], effectorTarget: opponent.chest(4, 0, 13), hand: 'flat' },
+    position: [-18, 33, 0],
+    chest: { up: [-0.65, 1, 0], front: [-1, 0, 0] },
+    head: { pitch: -10 },
+    leftArm: { jointTarget: [-36, 48, 24], effectorTarget: opponent.chest(7, 2, 13), hand: 'flat' },
     rightArm: {
-      jointTarget: [-50, 50, -24],
-      effectorTarget: opponent.chest(0, 6, 13),
+      jointTarget: [-62, 46, -20],
+      effectorTarget: opponent.chest(1, 11, 13),
       hand: 'flat',
+      isLocked: true,
     },
-    leftLeg: { jointTarget: [-37, 7, 30], effectorTarget: [4, 6, 26], foot: 'point' },
-    rightLeg: { jointTarget: [-37, 7, -30], effectorTarget: [4, 6, -26], foot: 'point' },
+    leftLeg: { jointTarget: [-38, 7, 30], effectorTarget: [3, 6, 26], foot: 'point' },
+    rightLeg: { jointTarget: [-38, 7, -30], effectorTarget: [3, 6, -26], foot: 'point' },
   },
   opponent: {
     leftArm: {
-      jointTarget: [-48, 40, -12],
-      effectorTarget: performer.chest(3, 0, 13),
+      jointTarget: [-40, 38, -8],
+      effectorTarget: performer.chest(-3, 4, 13),
       hand: 'flat',
+      isLocked: true,
     },
-    rightArm: { jointTarget: [-52, 6, 46], effectorTarget: [-66, 8, 72], hand: 'open' },
+    rightArm: { jointTarget: [-58, 6, 44], effectorTarget: [-72, 4, 70], hand: 'open' },
   },
-  highlights: [{ target: opponent.leftForearm(0) }],
+  highlights: [{ target: opponent.leftForearm(0.1) }],
 });
 
 const turnToSMount = derivePose(trapArm, {
-  camera: { yaw: -42, pitch: 24 },
+  camera: { yaw: -40, pitch: 28 },
+  compression: 2,
   performer: {
-    position: [-32, 33, -17],
+    position: [-32, 33, -16],
     pelvis: { up: [0, 1, 0.2], front: [-0.4, 0, 1] },
-    chest: { up: [-0.15, 1, 0.45], front: [-0.35, 0, 1] },
-    head: { pitch: 0 },
+    chest: { up: [-0.05, 1, 0.4], front: [-0.35, 0, 1] },
+    head: { pitch: 5 },
     leftArm: { jointTarget: [-22, 52, 12], effectorTarget: opponent.leftForearm(0.5, [-3, 0, 6]) },
     rightArm: {
       jointTarget: [-66, 52, -8],
       effectorTarget: opponent.leftForearm(0.95, [-4, 0, 4]),
     },
     leftLeg: {
-      jointTarget: [-16, 30, 20],
-      effectorTarget: [-40, 9, 36],
-      toeDirection: [-1, -0.1, 0.4],
+      jointTarget: [-16, 26, 26],
+      effectorTarget: [-50, 8, 36],
+      toeDirection: [-1, 0, 0.1],
+      isLocked: true,
     },
     rightLeg: { jointTarget: [-70, 7, -20], effectorTarget: [-42, 7, -48], foot: 'point' },
   },
@@ -51,40 +56,40 @@ const turnToSMount = derivePose(trapArm, {
       effectorTarget: performer.chest(5, 1, 14),
       hand: 'open',
     },
-    rightArm: { jointTarget: [-62, 6, 40], effectorTarget: [-72, 8, 68], hand: 'open' },
+    rightArm: { jointTarget: [-60, 28, 30], effectorTarget: [-80, 12, 44], hand: 'open' },
   },
-  arrows: [{ from: [-86, 14, -30], to: [-84, 8, 30], bend: -0.45 }],
+  arrows: [{ from: [6, 6, 52], to: [-44, 4, 62], bend: 0.25 }],
 });
 
 const stepOverHead = derivePose(turnToSMount, {
   camera: { yaw: -52, pitch: 24 },
   performer: {
     position: [-44, 22, -31],
-    pelvis: { up: [0, 1, -0.25], front: [0, 0, 1] },
-    chest: { up: [0, 1, 0.2], front: [0, 0, 1] },
+    pelvis: { up: [0.1, 1, -0.2], front: [0, 0, 1] },
+    chest: { up: [0.25, 1, 0.25], front: [0, 0, 1] },
     head: { pitch: 4 },
-    leftArm: { jointTarget: [-22, 46, -14], effectorTarget: opponent.leftForearm(0.45, [0, 0, 6]) },
+    leftArm: { jointTarget: [-16, 44, -12], effectorTarget: opponent.leftForearm(0.45, [0, 0, 6]) },
     rightArm: {
-      jointTarget: [-68, 48, -18],
+      jointTarget: [-62, 50, -14],
       effectorTarget: opponent.leftForearm(0.95, [-4, 0, 3]),
     },
     leftLeg: { jointTarget: [-29, 38, 5], effectorTarget: [-26, 8, 32], foot: 'flat' },
     rightLeg: { jointTarget: [-62, 36, 4], effectorTarget: [-64, 8, 32], foot: 'flat' },
   },
   opponent: {
-    head: { pitch: 0 },
+    head: {},
     leftArm: {
-      jointTarget: [-45, 40, -12],
-      effectorTarget: performer.chest(-3, 4, 15),
+      jointTarget: [-43, 40, -12],
+      effectorTarget: performer.chest(0, 4, 15),
       hand: 'open',
     },
-    rightArm: { jointTarget: [-46, 6, 46], effectorTarget: [-60, 10, 72], hand: 'open' },
+    rightArm: { jointTarget: [-46, 6, 46], effectorTarget: [-54, 4, 74], hand: 'open' },
   },
-  arrows: [{ from: performer.chest(0, 10, -24), to: performer.chest(0, -28, -54), bend: -0.35 }],
+  arrows: [{ from: [-88, 14, -40], to: [-90, 10, 22], bend: -0.35 }],
 });
 
 const extendArm = derivePose(stepOverHead, {
-  camera: { yaw: -66, pitch: 34 },
+  camera: { yaw: -64, pitch: 34 },
   compression: 2.5,
   performer: {
     position: [-43, 14, -32],
@@ -100,9 +105,15 @@ const extendArm = derivePose(stepOverHead, {
     rightLeg: { jointTarget: [-55, 38, -2], effectorTarget: [-59, 9, 28], foot: 'flat' },
   },
   opponent: {
-    leftArm: { jointTarget: [-44, 26, -44], effectorTarget: [-43, 40, -72], hand: 'open' },
+    leftArm: {
+      jointTarget: [-44, 26, -44],
+      effectorTarget: [-43, 40, -72],
+      hand: 'open',
+      palmDirection: [1, 0, 0],
+    },
   },
   arrows: [{ from: [-72, -14, -36], to: [-72, 16, -36] }],
+  visibleLimbs: [{ role: 'opponent', limb: 'leftArm' }],
 });
 
 export const steps: Pose[] = [trapArm, turnToSMount, stepOverHead, extendArm];

@@ -1,0 +1,10 @@
+import { derivePose, performer } from '../../pose';
+import { pose as backControl } from './back-control';
+
+export const pose = derivePose(backControl, {
+  camera: { yaw: -6, pitch: 34, closeUp: { target: [0, 28, 38], radius: 46 } },
+  highlights: [
+    { target: performer.leftShin(1, [3, -2, 5]), radius: 10 },
+    { target: performer.rightShin(1, [-3, -2, 5]), radius: 10 },
+  ],
+});
