@@ -1,7 +1,12 @@
 import type { DrawingPath } from '../../../src/content/drawings/drawing';
 import type { Point2 } from '../math/vector';
+import type { Target } from '../pose/pose';
+import { resolveTarget } from '../solver/skeleton';
+import type { Scene } from '../solver/solve-pose';
 import { ANNOTATION_COLOR, OUTLINE_COLOR } from './palette';
+import { projectPoint, type View } from './view';
 
+const DEFAULT_HIGHLIGHT_RADIUS = 11;
 /** Drawing units; widths are measured from the centre line. */
 const ARROW = { headLength: 52, headWidth: 33, neckWidth: 13, middleWidth: 10, tailWidth: 5 };
 
@@ -9,7 +14,7 @@ function formatPoints(...points: Point2[]): string {
   return points.flat().map(Math.round).join(' ');
 }
 
-export function createRingPath([x, y]: Point2, radius: number): DrawingPath {
+function createRingPath([x, y]: Point2, radius: number): DrawingPath {
   const r = Math.round(radius);
   return {
     d: `M${formatPoints([x - r, y])}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`,
@@ -20,7 +25,7 @@ export function createRingPath([x, y]: Point2, radius: number): DrawingPath {
 }
 
 /** A tapered arrow along a quadratic curve. It bends on screen: a 3D curve can project to a cusp. */
-export function createArrowPath(from: Point2, to: Point2, bend: number): DrawingPath {
+function createArrowPath(from: Point2, to: Point2, bend: number): DrawingPath {
   const controlX = (from[0] + to[0]) / 2 + (to[1] - from[1]) * bend;
   const controlY = (from[1] + to[1]) / 2 - (to[0] - from[0]) * bend;
 
@@ -64,4 +69,24 @@ export function createArrowPath(from: Point2, to: Point2, bend: number): Drawing
     stroke: OUTLINE_COLOR,
     strokeWidth: 5,
   };
+}
+
+export function createAnnotationPaths(
+  { pose, skeletons }: Scene,
+  view: View,
+  resolution: number,
+): DrawingPath[] {
+  function projectTarget(target: Target): Point2 {
+    const [x, y] = projectPoint(view, resolveTarget(target, skeletons));
+    return [x / resolution, y / resolution];
+  }
+  const { highlights = [], arrows = [] } = pose;
+  return [
+    ...highlights.map(({ target, radius = DEFAULT_HIGHLIGHT_RADIUS }) =>
+      createRingPath(projectTarget(target), (radius * view.pixelsPerCentimetre) / resolution),
+    ),
+    ...arrows.map(({ from, to, bend = 0 }) =>
+      createArrowPath(projectTarget(from), projectTarget(to), bend),
+    ),
+  ];
 }
