@@ -90,12 +90,20 @@ export async function storeRecordVersions<Type extends RecordType>(
   if (deletions.length > 0) {
     const deletedIds = deletions.map((version) => version.id);
     const previousVersions = await getRecordVersions(transaction, type, deletedIds);
+    const previousTombstones = await orm
+      .select()
+      .from(tombstones)
+      .where(buildTombstoneCondition(type, deletedIds));
+    // Sync gives a tombstone a new `updatedAt`, and Undo must still find its content.
+    const lastContentById = new Map(
+      previousTombstones.map((row) => [row.recordId, row.lastContent]),
+    );
     const tombstoneRows = deletions.map(({ id, updatedAt, updatedBy }) => ({
       recordType: type,
       recordId: id,
       updatedAt,
       updatedBy,
-      lastContent: previousVersions.get(id)?.content ?? null,
+      lastContent: previousVersions.get(id)?.content ?? lastContentById.get(id) ?? null,
     }));
     await insertRows(transaction, tombstones, tombstoneRows, 'replace');
     await orm.delete(table).where(buildInCondition(table.id, deletedIds));

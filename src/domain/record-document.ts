@@ -28,11 +28,11 @@ export function toRecordDocument({ updatedAt, updatedBy, content }: RecordVersio
 }
 
 /** Returns null when `data` is malformed or has a newer `schemaVersion` than this app reads. */
-export function parseRecordDocument(
-  type: RecordType,
+export function parseRecordDocument<Type extends RecordType>(
+  type: Type,
   id: string,
   data: unknown,
-): RecordVersion | null {
+): RecordVersion<Type> | null {
   try {
     const { updatedAt, updatedBy, deleted, content } = recordDocumentSchema.parse(data);
     const record = deleted ? null : parseRecord(type, content);

@@ -1,5 +1,9 @@
 import keyValueStore from 'expo-sqlite/kv-store';
-import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
 
 declare module 'firebase/auth' {
   // The React Native build exports it, but the package's default typings omit it.

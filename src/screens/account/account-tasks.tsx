@@ -1,0 +1,63 @@
+import { addNetworkStateListener } from 'expo-network';
+import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { getStoreEntitlement, saveStoreEntitlement } from '@/db/account';
+import type { Account } from '@/domain/account';
+import type { Entitlement } from '@/domain/entitlement';
+import { useDatabase, useServices } from '@/hooks/app-context';
+import { useAccount } from '@/hooks/use-account';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useSyncRunner } from '@/hooks/use-sync';
+
+function addForegroundListener(listener: () => void): { remove: () => void } {
+  return AppState.addEventListener('change', (state) => state === 'active' && listener());
+}
+
+/** Stores what the app store reports. When that fails, the last known entitlement stays. */
+function useStoreEntitlementUpdates(): void {
+  const database = useDatabase();
+  const { billing } = useServices();
+  useEffect(() => {
+    function saveEntitlement(entitlement: Entitlement | Promise<Entitlement>): void {
+      Promise.resolve(entitlement)
+        .then((value) => saveStoreEntitlement(database, value))
+        .catch(() => undefined);
+    }
+    saveEntitlement(billing.getEntitlement());
+    const removeListener = billing.addEntitlementListener(saveEntitlement);
+    const foreground = addForegroundListener(() => saveEntitlement(billing.getEntitlement()));
+    return () => {
+      removeListener();
+      foreground.remove();
+    };
+  }, [billing, database]);
+}
+
+function SyncTask({ uid, email }: Account): ReactNode {
+  const runner = useSyncRunner();
+  const storeEntitlement = useDatabaseQuery(['storeEntitlement'], getStoreEntitlement);
+
+  // A purchase or renewal starts the runner again, which has the server verify the new receipt.
+  useEffect(() => {
+    if (!storeEntitlement) {
+      return undefined;
+    }
+    runner.start({ uid, email });
+    const network = addNetworkStateListener((state) => state.isConnected && runner.reconnect());
+    const foreground = addForegroundListener(runner.reconnect);
+    return () => {
+      network.remove();
+      foreground.remove();
+      runner.stop();
+    };
+  }, [runner, uid, email, storeEntitlement]);
+  return null;
+}
+
+/** Keeps the entitlement current, and syncs while an account is signed in. */
+export function AccountTasks(): ReactNode {
+  useStoreEntitlementUpdates();
+  const account = useAccount();
+  return account && <SyncTask {...account} />;
+}
