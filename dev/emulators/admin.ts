@@ -33,7 +33,10 @@ export type AccountGrants = {
 
 async function seedAccount(account: Account, grants: AccountGrants): Promise<void> {
   const admin = getEmulatorAdmin();
-  await admin.firestore.doc(`accountDeletions/${account.uid}`).delete();
+  const deletion = await admin.firestore.doc(`accountDeletions/${account.uid}`).get();
+  if (deletion.exists) {
+    await deletion.ref.delete();
+  }
   const user = await ignoreMissingUser(admin.auth.getUserByEmail(account.email));
   if (user?.uid !== account.uid) {
     // A test login that was deleted and then signed in by code has another uid.

@@ -56,6 +56,13 @@ it('leaves nothing of the user, and everything of another', async () => {
   expect((await services.auth.listUsers()).users.map(({ uid }) => uid)).toEqual(['sam']);
 });
 
+it('purges nothing of an account that is not marked', async () => {
+  await addUser('alex');
+  const expectedPaths = await listStoredPaths(services.firestore);
+  await purgeAccount(services, 'alex');
+  expect(await listStoredPaths(services.firestore)).toEqual(expectedPaths);
+});
+
 it('keeps the codes of the classes taken', async () => {
   await addUser('alex');
   await markAccountDeleted(services, 'alex');

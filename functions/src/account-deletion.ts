@@ -26,6 +26,12 @@ export async function purgeAccount(
   { auth, firestore, getNow, deleteUserMedia }: FunctionServices,
   uid: string,
 ): Promise<void> {
+  const marker = await firestore.doc(`accountDeletions/${uid}`).get();
+  // The Firestore emulator also runs the trigger when a marker that does not exist is deleted.
+  if (!marker.exists) {
+    return;
+  }
+
   const user = await ignoreMissingUser(auth.getUser(uid));
   if (user?.email) {
     await getSignInStateReference(firestore, user.email).delete();
@@ -38,7 +44,7 @@ export async function purgeAccount(
   await Promise.all(classes.docs.map(({ ref }) => ref.set({})));
   await deleteUserMedia?.(uid);
 
-  await firestore.doc(`accountDeletions/${uid}`).update({ purgedAt: getNow() });
+  await marker.ref.update({ purgedAt: getNow() });
 }
 
 /** Repeats every unfinished purge and removes expired markers. Throws if any of them fails. */
