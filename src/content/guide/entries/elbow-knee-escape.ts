@@ -4,7 +4,7 @@ export const guideEntry: GuideEntry = {
   title: 'Elbow-knee escape from mount',
   summary: 'Frame on their hips and free one leg at a time until you have your guard back.',
   captions: [
-    'Turn right and flatten that leg. Frame on their hips, right elbow inside their knee.',
+    'Turn to your right and lay that leg flat. Frame on their hips, right elbow inside their knee.',
     'Shift your hips away and push their knee back. Slide your right knee under their leg to your elbow.',
     'Bring that leg out and hook it over their calf. You now have half guard.',
     'Now the other side: turn to your left, push their other knee back and slide your left knee through.',

@@ -18,7 +18,7 @@ export const guideEntry: GuideEntry = {
   commonMistakes: [
     'Crossing your ankles, which offers a foot lock.',
     'Pressing your forearm into the windpipe or across the jaw.',
-    'Reaching the second arm out in front of them.',
+    'Reaching the second arm forward, where they can pull it down.',
   ],
   safety:
     'This choke can put someone to sleep in seconds. Tighten slowly, never twist the neck, and let go at any tap, sound or limpness. If they pass out, get help at once.',

@@ -2,14 +2,14 @@ import { derivePose, DOWN, opponent, performer, type Pose } from '../../pose';
 import { SIDE_CONTROL } from '../positions/side-control';
 
 const catchWrist = derivePose(SIDE_CONTROL, {
-  camera: { yaw: -156, pitch: 28 },
+  camera: { yaw: -156, pitch: 30 },
   compression: 2,
   performer: {
     position: [-26, 27, 40],
-    pelvis: { up: [-0.1, 0.35, -1], front: DOWN },
-    chest: { up: [-0.1, 0.3, -1], front: DOWN },
+    pelvis: { up: [-0.1, 0.25, -1], front: DOWN },
+    chest: { up: [-0.1, 0.12, -1], front: DOWN },
     head: { pitch: -35, yaw: -15 },
-    leftArm: { jointTarget: [-68, 40, -12], effectorTarget: opponent.leftForearm(0.75, [0, 5, 2]) },
+    leftArm: { jointTarget: [-66, 34, -16], effectorTarget: opponent.leftForearm(0.75, [0, 5, 2]) },
     rightLeg: { jointTarget: [10, 7, 32], effectorTarget: [-2, 7, 70], foot: 'point' },
     rightArm: { jointTarget: [-14, 20, -24], effectorTarget: [-20, 3, -46], hand: 'flat' },
   },
@@ -21,6 +21,7 @@ const catchWrist = derivePose(SIDE_CONTROL, {
 });
 
 const pinWrist = derivePose(catchWrist, {
+  camera: { yaw: -156, pitch: 28, closeUp: { target: [-40, 22, -16], radius: 56 } },
   performer: {
     position: [-26, 28, 34],
     pelvis: { up: [-0.15, 0.25, -1], front: DOWN },

@@ -50,7 +50,7 @@ const trapArm = derivePose(raiseArm, {
     head: { pitch: 10, yaw: -10 },
     rightArm: {
       jointTarget: [-62, 32, 4],
-      effectorTarget: [-70, 32, -26],
+      effectorTarget: [-76, 30, -24],
       hand: 'open',
       shoulderElevation: 5,
       isLocked: true,
@@ -75,7 +75,7 @@ const dismount = derivePose(trapArm, {
     },
   },
   opponent: {
-    leftArm: { jointTarget: [-24, 6, -36], effectorTarget: [2, 4, -46], hand: 'open' },
+    leftArm: { jointTarget: [-16, 6, -29], effectorTarget: [14, 4, -32], hand: 'open' },
     leftLeg: { jointTarget: [41, 18, -16], effectorTarget: [80, 7, -18] },
     rightLeg: { jointTarget: [41, 18, 12], effectorTarget: [80, 7, 12] },
   },

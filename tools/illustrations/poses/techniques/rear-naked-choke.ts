@@ -1,6 +1,12 @@
-import { derivePose, opponent, performer, type Pose } from '../../pose';
+import { derivePose, opponent, performer, type ArmPose, type Pose } from '../../pose';
 import { BACK_CONTROL } from '../positions/back-control';
 import { REAR_NAKED_CHOKE } from '../positions/rear-naked-choke';
+
+const RAISED_CHIN = { pitch: -20, roll: 8 };
+const CHOKING_ARM: ArmPose = {
+  ...REAR_NAKED_CHOKE.performer.rightArm,
+  jointTarget: opponent.neck(3, -4, 13),
+};
 
 const holdSeatbelt = derivePose(BACK_CONTROL, {
   camera: { yaw: -8, pitch: 18 },
@@ -26,12 +32,13 @@ const wrapNeck = derivePose(holdSeatbelt, {
       effectorTarget: opponent.leftForearm(0.7, [0, 4, 4]),
     },
     rightArm: {
-      jointTarget: opponent.neck(4, -1, 13),
+      jointTarget: opponent.neck(3, -4, 13),
       effectorTarget: opponent.chest(-17, 15, -3),
       isLocked: true,
     },
   },
   opponent: {
+    head: RAISED_CHIN,
     leftArm: { jointTarget: [28, 34, 16], effectorTarget: [8, 38, 32] },
   },
   arrows: [{ from: opponent.chest(20, 2, 20), to: opponent.chest(-12, 4, 20), bend: -0.2 }],
@@ -47,37 +54,43 @@ const gripBiceps = derivePose(REAR_NAKED_CHOKE, {
       palmDirection: [-1, 0, 0],
     },
     rightArm: {
-      jointTarget: opponent.neck(4, -1, 13),
+      jointTarget: opponent.neck(3, -4, 13),
       effectorTarget: performer.leftUpperArm(0.45, [0, 5, 2]),
       isLocked: true,
     },
   },
   opponent: {
+    head: RAISED_CHIN,
     leftArm: { jointTarget: [22, 30, 22], effectorTarget: [12, 26, 48], hand: 'open' },
   },
   highlights: [{ target: performer.leftUpperArm(0.45, [0, 4, 2]), radius: 10 }],
 });
 
 const lockArms = derivePose(REAR_NAKED_CHOKE, {
-  camera: { yaw: 50, pitch: 24, closeUp: { target: opponent.neck(-4, 4, -4), radius: 42 } },
+  camera: { yaw: 58, pitch: 22, closeUp: { target: opponent.neck(-4, 4, -4), radius: 42 } },
   performer: {
     chest: { up: [0, 1, -0.15], front: [0, 0, 1] },
     head: { pitch: 0, roll: 18, yaw: -10 },
+    rightArm: CHOKING_ARM,
     leftArm: {
-      jointTarget: opponent.neck(-25, 2, 6),
-      effectorTarget: opponent.head(-3, 5, -12),
+      jointTarget: opponent.neck(-25, 6, 6),
+      effectorTarget: opponent.head(-4, 10, -9),
       hand: 'open',
       isLocked: true,
     },
   },
   opponent: {
+    head: { pitch: -12, roll: 8 },
+    rightArm: { jointTarget: [-18, 24, 8], effectorTarget: performer.rightShin(0.3, [-3, 6, 3]) },
     leftArm: { jointTarget: [26, 30, 14], effectorTarget: performer.leftShin(0.3, [3, 6, 3]) },
   },
-  arrows: [{ from: opponent.neck(-44, -2, -6), to: opponent.neck(-36, 26, -16), bend: -0.3 }],
+  highlights: [{ target: performer.leftForearm(1), radius: 8 }],
 });
 
 const squeeze = derivePose(REAR_NAKED_CHOKE, {
-  camera: { yaw: -8, pitch: 16 },
+  camera: { yaw: -8, pitch: 14 },
+  performer: { rightArm: CHOKING_ARM },
+  opponent: { head: RAISED_CHIN },
   arrows: [
     { from: opponent.neck(54, 4, 6), to: opponent.neck(28, 2, 6) },
     { from: opponent.neck(-58, 4, 6), to: opponent.neck(-32, 2, 6) },

@@ -3,7 +3,7 @@ import { SIDE_CONTROL } from '../positions/side-control';
 import { SUPINE } from '../postures';
 
 const lockWaist: Pose = {
-  camera: { yaw: -58, pitch: 26 },
+  camera: { yaw: -50, pitch: 22 },
   compression: 2.5,
   performer: {
     ...SUPINE,
@@ -27,7 +27,7 @@ const lockWaist: Pose = {
     pelvis: { up: [-0.3, 0.75, -0.65], front: [-0.8, 0.2, 0.55] },
     chest: { up: [-0.45, 0.65, -0.6], front: [-0.85, -0.3, 0.35] },
     head: { pitch: 10 },
-    leftArm: { jointTarget: [-58, 42, 40], effectorTarget: [-66, 16, 34] },
+    leftArm: { jointTarget: [-62, 46, 34], effectorTarget: [-64, 28, 52] },
     rightArm: { jointTarget: [-58, 10, -16], effectorTarget: [-64, 5, 14] },
     leftLeg: { jointTarget: [-34, 30, 74], effectorTarget: [0, 7, 88] },
     rightLeg: { jointTarget: [-64, 7, 42], effectorTarget: [-88, 7, 72] },
@@ -48,7 +48,7 @@ const bridge = derivePose(lockWaist, {
     position: [-34, 32, 36],
     pelvis: { up: [-0.45, 0.45, -0.75], front: [-0.8, -0.2, 0.45] },
     chest: { up: [-0.65, 0.1, -0.75], front: [-0.7, -0.45, 0.55] },
-    leftArm: { jointTarget: [-82, 36, 20], effectorTarget: [-98, 8, 10], hand: 'open' },
+    leftArm: { jointTarget: [-86, 36, 16], effectorTarget: [-104, 10, 6], hand: 'open' },
     rightArm: { jointTarget: [-58, 8, -22], effectorTarget: [-66, 4, 6] },
     leftLeg: { jointTarget: [-40, 30, 80], effectorTarget: [-10, 7, 94] },
     rightLeg: { jointTarget: [-66, 7, 54], effectorTarget: [-66, 7, 94] },
