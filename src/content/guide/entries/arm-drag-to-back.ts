@@ -4,7 +4,7 @@ export const guideEntry: GuideEntry = {
   title: 'Arm drag from closed guard',
   summary: 'Pull one arm across your body and climb around the shoulder that it leaves open.',
   captions: [
-    'Hold their left wrist with your right hand. Reach across and cup that arm above the elbow with your left.',
+    'Hold their left wrist with your right hand. Cup the same arm above the elbow with your left.',
     'Pull your knees in and drag the arm across to your left, until their elbow passes your centre line.',
     'Slide your hips out and rise onto your left elbow. Reach over their back and hold their far armpit.',
     'Climb onto their back and swing your right leg over. Hook both heels inside their thighs.',

@@ -5,7 +5,8 @@ export const guideEntry: GuideEntry = {
   summary: 'Trap one arm, fall to that side and lift their opposite thigh with your hook.',
   captions: [
     'Sit up with your head in front of your hips and both insteps hooked inside their thighs.',
-    'Scoot in and underhook with your right arm. With your left hand, pull their right elbow tight to you.',
+    'Scoot in close. Pass your right arm under their armpit and hold their back.',
+    'Seen from the other side: pull their right elbow tight with your left hand so they cannot post.',
     'Fall onto your left shoulder, lift with your right hook and push off the mat with your left foot.',
     'Follow your hook over into mount. Keep the underhook and settle your chest on theirs.',
   ],

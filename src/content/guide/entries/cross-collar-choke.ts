@@ -4,7 +4,7 @@ export const guideEntry: GuideEntry = {
   title: 'Cross collar choke from closed guard',
   summary: 'Cross two deep collar grips and draw your wrists into the sides of their neck.',
   captions: [
-    'Open their left lapel with your right hand. Slide your left hand deep inside it, fingers in and palm up.',
+    'Open their left lapel with your right hand and slide your left hand deep inside, palm up.',
     'Pass your right hand under your left arm and grip just as deep in their right collar, palm up.',
     'Turn your wrists until the bony thumb side of each one presses into the side of their neck.',
     'Pull them to your chest with your arms and knees, and draw your elbows down past your ribs.',

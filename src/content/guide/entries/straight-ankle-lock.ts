@@ -7,8 +7,8 @@ export const guideEntry: GuideEntry = {
   captions: [
     'Wrap their left ankle and put your right foot on their hip. Lift your hips to tip them backward.',
     'As they land, sit up and pinch your knees around their leg. Keep your right foot on the outside of the hip.',
-    'Trap their foot in your armpit. Set your right wrist just above their heel and join your hands high.',
-    'Fall onto your right side and push on their hip. Drive your hips forward and slowly arch back.',
+    'Trap their foot in your armpit. Slide your right wrist under their Achilles tendon and join your hands.',
+    'Lean onto your right side and push on their hip. Drive your hips forward and slowly arch back.',
   ],
   keyDetails: [
     'Slide back along the shin until their foot catches behind your armpit.',

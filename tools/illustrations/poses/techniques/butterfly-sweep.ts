@@ -56,7 +56,17 @@ const takeUnderhook = derivePose(setHooks, {
   highlights: [{ target: performer.rightForearm(0.2), radius: 12 }],
 });
 
-const liftHook = derivePose(takeUnderhook, {
+const trapElbow = derivePose(takeUnderhook, {
+  camera: { yaw: -160, pitch: 18 },
+  performer: {
+    chest: { up: [0.35, 1, -0.25], front: [1, 0, -0.3] },
+    leftLeg: { jointTarget: [8, 20, -40], effectorTarget: [32, 9, -8], foot: 'hook' },
+  },
+  opponent: { chest: { up: [-0.7, 1, -0.2], front: [-1, 0, 0.15] } },
+  highlights: [{ target: opponent.rightUpperArm(0.9, [2, 0, -6]) }],
+});
+
+const liftHook = derivePose(trapElbow, {
   camera: { yaw: -26, pitch: 24 },
   performer: {
     position: [-4, 17, 4],
@@ -107,4 +117,4 @@ const followToMount = derivePose(MOUNT, {
   arrows: [{ from: [-16, 88, 0], to: [-16, 66, 0] }],
 });
 
-export const steps: Pose[] = [setHooks, takeUnderhook, liftHook, followToMount];
+export const steps: Pose[] = [setHooks, takeUnderhook, trapElbow, liftHook, followToMount];

@@ -69,7 +69,7 @@ const lockFigureFour = derivePose(reachOverArm, {
 });
 
 const rotateShoulder = derivePose(lockFigureFour, {
-  camera: { yaw: -90, pitch: 30 },
+  camera: { yaw: -70, pitch: 32 },
   compression: 3,
   performer: {
     position: [20, 17, 16],
@@ -77,7 +77,7 @@ const rotateShoulder = derivePose(lockFigureFour, {
     chest: { up: [-0.8, 0.1, 0.6], front: [-0.2, 0.9, -0.35] },
     head: { pitch: 25 },
     leftArm: { jointTarget: [-15, 43, 16], effectorTarget: [15, 45, 30], isLocked: true },
-    rightArm: { jointTarget: [22, 26, 50], effectorTarget: opponent.leftForearm(0.8, [4, -3, 1]) },
+    rightArm: { jointTarget: [22, 28, 52], effectorTarget: opponent.leftForearm(0.8, [3, -2, 4]) },
     leftLeg: { jointTarget: [32, 22, -26], effectorTarget: [50, 52, -24] },
     rightLeg: { jointTarget: [38, 58, 12], effectorTarget: opponent.waist(14, 0, -16) },
   },
@@ -90,6 +90,7 @@ const rotateShoulder = derivePose(lockFigureFour, {
       jointTarget: [-4, 36, 34],
       effectorTarget: [13, 61, 31],
       hand: 'open',
+      palmDirection: [-0.6, 0.4, -0.6],
       isLocked: true,
     },
     rightArm: { jointTarget: [0, 7, -44], effectorTarget: [-26, 3, -48], hand: 'flat' },

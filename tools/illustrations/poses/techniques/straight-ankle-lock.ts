@@ -76,7 +76,7 @@ const sitThemDown = derivePose(controlLeg, {
 });
 
 const lockGrip = derivePose(sitThemDown, {
-  camera: { yaw: 22, pitch: 24, closeUp: { target: [-10, 46, 14], radius: 44 } },
+  camera: { yaw: 14, pitch: 24, closeUp: { target: [-10, 46, 14], radius: 44 } },
   performer: {
     leftArm: {
       jointTarget: [4, 42, -20],
@@ -99,7 +99,7 @@ const lockGrip = derivePose(sitThemDown, {
   opponent: {
     leftLeg: {
       jointTarget: [22, 30, 18],
-      effectorTarget: [-18, 35, 21],
+      effectorTarget: [-20, 35, 21],
       foot: 'point',
       isLocked: true,
     },
@@ -108,20 +108,24 @@ const lockGrip = derivePose(sitThemDown, {
 });
 
 const archBack = derivePose(lockGrip, {
-  camera: { yaw: -6, pitch: 30 },
+  camera: { yaw: 4, pitch: 24 },
   performer: {
-    position: [8, 17, 0],
-    pelvis: { up: [-1, 0.3, 0.1], front: [0.3, 0.85, 0.5] },
-    chest: { up: [-1, 0.35, 0], front: [0.3, 0.8, 0.5] },
-    head: { pitch: -10, yaw: 10 },
+    position: [4, 14, 0],
+    pelvis: { up: [-1, 0.55, 0.15], front: [0.5, 0.85, 0.35] },
+    chest: { up: [-1, 0.55, 0.1], front: [0.5, 0.85, 0.4] },
+    head: { pitch: -18, yaw: 10 },
     leftArm: {
-      jointTarget: [-14, 44, 2],
-      effectorTarget: performer.rightForearm(0.95, [0, 4, -1]),
+      jointTarget: [-6, 44, -14],
+      effectorTarget: performer.rightForearm(0.95, [1, 5, -1]),
     },
-    rightArm: { jointTarget: [-18, 8, 36], effectorTarget: performer.chest(5, -6, 16) },
+    rightArm: {
+      jointTarget: [-20, 6, 32],
+      effectorTarget: performer.chest(0, -9, 14),
+      isLocked: true,
+    },
     leftLeg: { jointTarget: [34, 42, 10], effectorTarget: [56, 18, -10], foot: 'hook' },
     rightLeg: {
-      jointTarget: [28, 12, 40],
+      jointTarget: [26, 12, 38],
       effectorTarget: opponent.pelvis(-18, 6, 12),
       foot: 'hook',
       toeDirection: [0.2, 0.8, 0.6],
@@ -136,17 +140,18 @@ const archBack = derivePose(lockGrip, {
     leftArm: { jointTarget: [92, 6, 32], effectorTarget: [70, 5, 52], hand: 'flat' },
     rightArm: { jointTarget: [92, 6, -20], effectorTarget: [70, 3, -38], hand: 'flat' },
     leftLeg: {
-      jointTarget: [16, 26, 19],
-      effectorTarget: [-26, 19, 21],
+      jointTarget: [16, 28, 20],
+      effectorTarget: [-25, 25, 23],
       foot: 'point',
-      toeDirection: [-0.9, -0.35, 0],
+      toeDirection: [-0.85, -0.5, 0],
       isLocked: true,
     },
     rightLeg: { jointTarget: [34, 20, -40], effectorTarget: [2, 7, -58], foot: 'flat' },
   },
-  arrows: [{ from: [-34, 62, -4], to: [-70, 52, -10], bend: -0.3 }],
+  arrows: [{ from: [-36, 76, -4], to: [-78, 56, -10], bend: -0.3 }],
   visibleLimbs: [{ role: 'opponent', limb: 'leftLeg' }],
-  highlights: [{ target: opponent.leftShin(1) }],
+  highlights: [{ target: opponent.leftShin(0.95), radius: 13 }],
+  compression: 3,
 });
 
 export const steps: Pose[] = [controlLeg, sitThemDown, lockGrip, archBack];

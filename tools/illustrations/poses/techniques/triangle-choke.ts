@@ -8,7 +8,7 @@ const controlWrists = derivePose(CLOSED_GUARD, {
     chest: { up: [-1, 0.15, 0], front: UP },
     leftArm: {
       jointTarget: [-28, 16, -34],
-      effectorTarget: opponent.rightForearm(0.75, [0, 4, -3]),
+      effectorTarget: opponent.rightForearm(0.85, [0, 4, -3]),
     },
     rightArm: { jointTarget: [-12, 36, 22], effectorTarget: opponent.leftForearm(0.8, [-4, 2, 2]) },
   },
@@ -22,8 +22,8 @@ const controlWrists = derivePose(CLOSED_GUARD, {
     },
   },
   highlights: [
-    { target: performer.rightForearm(1), radius: 9 },
-    { target: performer.leftForearm(1), radius: 9 },
+    { target: opponent.leftForearm(0.9), radius: 9 },
+    { target: opponent.rightForearm(0.8), radius: 9 },
   ],
 });
 
