@@ -1,0 +1,72 @@
+import { getControl, openApp, press, SCREENSHOT_TIME, test } from '../support/app';
+import { captureScreen } from '../support/capture';
+
+test('onboarding and the first run', async ({ page }) => {
+  await openApp(page, { now: SCREENSHOT_TIME });
+  await page.getByLabel('Name').waitFor();
+  await captureScreen(page, 'onboarding-name');
+  await page.getByLabel('Name').fill('Alex');
+  await press(page, 'Continue');
+  await press(page, 'Blue belt');
+  await press(page, 'Stripes 2');
+  await captureScreen(page, 'onboarding-belt');
+  await press(page, 'Continue');
+  await captureScreen(page, 'onboarding-date');
+  await press(page, 'Continue');
+  await captureScreen(page, 'onboarding-goal');
+  await press(page, 'Start my log');
+  await page.getByText('No sessions yet').waitFor();
+  await captureScreen(page, 'home-empty');
+  await press(page, 'History');
+  await getControl(page, 'Log a session').waitFor();
+  await captureScreen(page, 'history-empty');
+});
+
+test('logging a session and its rounds', async ({ page }) => {
+  await openApp(page, { demoLog: 'small', now: SCREENSHOT_TIME });
+  await captureScreen(page, 'home');
+  await press(page, 'Log');
+  await press(page, /^Start hour/);
+  await captureScreen(page, 'log-session-hours');
+  await press(page, '18');
+  await press(page, 'Submissions');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'log-session-submissions');
+  await press(page, 'Done');
+  await press(page, 'Add rounds');
+  await captureScreen(page, 'log-session');
+  await press(page, 'Save');
+  await press(page, 'Find or add');
+  await page.getByLabel('Partner’s name').fill('Maria Eduarda Vasconcelos de Albuquerque');
+  await captureScreen(page, 'rounds-add-partner');
+  await press(page, /^Add “Maria/);
+  await press(page, 'Brown belt');
+  await press(page, 'Increase taps received');
+  await press(page, 'Add round');
+  await page.getByRole('radio').nth(1).click();
+  await press(page, 'Add round');
+  await page.getByRole('radio').nth(2).click();
+  await captureScreen(page, 'rounds');
+  await press(page, /^Round 1/);
+  await captureScreen(page, 'rounds-edit');
+});
+
+test('history, the menu and settings', async ({ page }) => {
+  await openApp(page, { demoLog: 'small', now: SCREENSHOT_TIME });
+  await press(page, 'History');
+  await page.getByText('This week', { exact: true }).waitFor();
+  await captureScreen(page, 'history');
+  await press(page, /Monday 11 January/);
+  await getControl(page, 'Edit').waitFor();
+  await captureScreen(page, 'session');
+  await press(page, 'Delete session');
+  await getControl(page, 'Undo').waitFor();
+  await captureScreen(page, 'history-undo');
+  await press(page, 'Close');
+  await press(page, 'Menu');
+  await getControl(page, 'Settings').waitFor();
+  await captureScreen(page, 'menu');
+  await press(page, 'Settings');
+  await page.getByLabel('Name').waitFor();
+  await captureScreen(page, 'settings');
+});

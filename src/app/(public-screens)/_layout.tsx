@@ -1,0 +1,1 @@
+export { FullScreenNavigator as default } from '@/components/full-screen-navigator';

@@ -1,0 +1,1 @@
+export { SheetNavigator as default } from '@/components/sheet/sheet-navigator';

@@ -1,0 +1,102 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, shadows, sizes, spacing } from '@/theme';
+
+import { ScreenHeader } from '../screen-header';
+import { IconButton } from '../sheet/icon-button';
+
+type DialogProps = {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Pass false when `children` holds a list; the dialog then takes the full height. */
+  isScrollable?: boolean;
+};
+
+/** A picker or question above the current screen. It is open for as long as it is rendered. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+  footer,
+  isScrollable = true,
+}: DialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    // Without an animation, iOS can present a screen or the share sheet as soon as this closes.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.dialog, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
+        >
+          <ScreenHeader
+            title={title}
+            right={<IconButton label="Close" icon={X} onPress={onClose} />}
+          />
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.dialogScrim },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+    backgroundColor: colors.background,
+    boxShadow: shadows.floating,
+  },
+  fill: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

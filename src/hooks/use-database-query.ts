@@ -1,0 +1,95 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryClient,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Reader } from '@/db/database';
+import { getLocalValue, type LocalValue } from '@/db/local-values';
+
+import { useDatabase } from './app-context';
+
+const DATABASE_KEY = 'database';
+
+/** SQLite needs no network, stays fresh until a write, and fails to the error boundary. */
+const DATABASE_QUERY_OPTIONS = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  retry: false,
+  throwOnError: true,
+} as const;
+
+/** Refetches the mounted queries and drops the rest, so no screen opens with stale data. */
+export function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  queryClient.removeQueries({ queryKey: [DATABASE_KEY], type: 'inactive' });
+  return queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+}
+
+type QueryOptions = {
+  /** Returns the previous key's result while a new key loads, for filters and search. */
+  shouldKeepPrevious?: boolean;
+};
+
+/**
+ * Runs `read` and runs it again after every write. Returns undefined until the first result.
+ * `key` must contain every value that `read` depends on.
+ */
+export function useDatabaseQuery<Result>(
+  key: readonly unknown[],
+  read: (reader: Reader) => Promise<Result>,
+  options?: QueryOptions,
+): Result | undefined {
+  const database = useDatabase();
+  const query = useQuery({
+    ...DATABASE_QUERY_OPTIONS,
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: () => database.read(read),
+    placeholderData: options?.shouldKeepPrevious ? keepPreviousData : undefined,
+  });
+  return query.data;
+}
+
+export type Page<Item, Cursor> = { items: Item[]; nextCursor: Cursor | null };
+
+export type PagedItems<Item> = { items: Item[] | undefined; loadNextPage: () => void };
+
+/** `useDatabaseQuery` for a list that loads page by page. The first page's cursor is null. */
+export function usePagedDatabaseQuery<Item, Cursor>(
+  key: readonly unknown[],
+  readPage: (reader: Reader, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
+): PagedItems<Item> {
+  const database = useDatabase();
+  const { data, fetchNextPage, hasNextPage } = useInfiniteQuery<
+    Page<Item, Cursor>,
+    Error,
+    InfiniteData<Page<Item, Cursor>>,
+    unknown[],
+    Cursor | null
+  >({
+    ...DATABASE_QUERY_OPTIONS,
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: ({ pageParam }) =>
+      database.read((reader) => readPage(reader, pageParam as Cursor | null)),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  function loadNextPage(): void {
+    if (hasNextPage) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }
+  return { items, loadNextPage };
+}
+
+/** Returns undefined until the value is read, and null when none is stored. */
+export function useLocalValue<Value>(localValue: LocalValue<Value>): Value | null | undefined {
+  return useDatabaseQuery(['localValue', localValue.key], (reader) =>
+    getLocalValue(reader, localValue),
+  );
+}

@@ -1,0 +1,11 @@
+import { randomUUID } from 'expo-crypto';
+
+import { openExpoConnection } from './expo-sqlite-connection';
+import type { Services } from './services';
+
+/** The services that every entry point takes from the device. */
+export const DEVICE_SERVICES: Pick<Services, 'getNow' | 'createId' | 'openConnection'> = {
+  getNow: () => Date.now(),
+  createId: () => randomUUID(),
+  openConnection: openExpoConnection,
+};

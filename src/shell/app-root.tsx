@@ -1,0 +1,22 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Services } from '@/services/services';
+
+import { AppProviders } from './app-providers';
+import { routeContext } from './route-context';
+
+type AppRootProps = {
+  services: Services;
+  /** Rendered above the router, with access to the app's providers. */
+  children?: ReactNode;
+};
+
+export function AppRoot({ services, children }: AppRootProps): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+      {children}
+    </AppProviders>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** The work that continues whichever screen is open. Each task is a component with no view. */
+export function BackgroundTasks(): ReactNode {
+  return null;
+}

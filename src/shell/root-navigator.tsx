@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { DarkTheme, ThemeProvider } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useProfileState } from '@/hooks/use-profiles';
+import { colors, durations } from '@/theme';
+
+import { BackgroundTasks } from './background-tasks';
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background },
+};
+
+export function RootNavigator(): ReactNode {
+  const hasProfile = useProfileState().activeProfile !== null;
+  const isMotionReduced = useReducedMotion();
+
+  const sheetOptions = {
+    presentation: 'transparentModal',
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    animationDuration: durations.sheetEnter,
+    contentStyle: { backgroundColor: colors.transparent },
+  } as const;
+  // On iOS only a modal can appear above a sheet.
+  const fullScreenOptions = { presentation: 'fullScreenModal', animation: 'fade' } as const;
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="index" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(sheets)" options={sheetOptions} />
+          <Stack.Screen name="(screens)" options={fullScreenOptions} />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Screen name="(public-sheets)" options={sheetOptions} />
+        <Stack.Screen name="(public-screens)" options={fullScreenOptions} />
+      </Stack>
+      <BackgroundTasks />
+    </ThemeProvider>
+  );
+}
