@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Transaction } from '@/db/database';
 import { setLocalValue } from '@/db/local-values';
 import { getRecordTable } from '@/db/record-versions';
@@ -25,7 +27,7 @@ export async function linkLog(transaction: Transaction, account: Account): Promi
 }
 
 /** Removes every record from this device, with no tombstones, so that no other device changes. */
-export async function eraseLog(transaction: Transaction): Promise<void> {
+async function eraseLog(transaction: Transaction): Promise<void> {
   for (const table of [
     ...RECORD_TYPES.map(getRecordTable),
     tombstones,
@@ -35,6 +37,17 @@ export async function eraseLog(transaction: Transaction): Promise<void> {
     await transaction.orm.delete(table);
   }
   await setLocalValue(transaction, SYNC_STATE, null);
+}
+
+/** Empties every table, and overwrites the freed pages so that the file keeps no trace. */
+export async function eraseDevice({ orm }: Transaction): Promise<void> {
+  await orm.run(sql`pragma secure_delete = on`);
+  const tables = await orm.values<[string]>(
+    sql`select name from sqlite_schema where type = 'table' and name not like 'sqlite_%'`,
+  );
+  for (const [name] of tables) {
+    await orm.run(sql`delete from ${sql.identifier(name)}`);
+  }
 }
 
 export async function mergeLogIntoAccount(
