@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import type { Database } from '@/db/database';
 import { ENTITLEMENT } from '@/db/entitlement';
@@ -18,6 +19,8 @@ export type DevControls = {
   setProExpiry: (expiresAt: number) => Promise<void>;
   billing: typeof fakeBilling;
   navigate: (path: string) => void;
+  /** Makes `useWindowDimensions` report `fontScale` until the next resize. */
+  setFontScale: (fontScale: number) => void;
 };
 
 declare global {
@@ -36,5 +39,12 @@ export function createDevControls(database: Database): DevControls {
     },
     billing: fakeBilling,
     navigate: (path) => router.navigate(path),
+    setFontScale(fontScale) {
+      const subscription = Dimensions.addEventListener('change', (dimensions) => {
+        dimensions.window.fontScale = fontScale;
+      });
+      visualViewport?.dispatchEvent(new Event('resize'));
+      subscription.remove();
+    },
   };
 }

@@ -11,8 +11,8 @@ import { formatCount } from '@/domain/format';
 import { useDatabase } from '@/hooks/app-context';
 import { colors, radii, spacing } from '@/theme';
 
-import { DEMO_LOG_SIZES, loadDemoLog } from '../demo/demo-log';
 import { createDevControls } from './dev-controls';
+import { DEMO_LOG_SIZES, loadDemoLog } from '../demo/demo-log';
 
 export function DevMenu(): ReactNode {
   const database = useDatabase();

@@ -43,8 +43,10 @@ test('logging a session and its rounds', async ({ page }) => {
   await press(page, 'Brown belt');
   await press(page, 'Increase taps received');
   await press(page, 'Add round');
+  await page.getByText('Round 2').waitFor();
   await page.getByRole('radio').nth(1).click();
   await press(page, 'Add round');
+  await page.getByText('Round 3').waitFor();
   await page.getByRole('radio').nth(2).click();
   await captureScreen(page, 'rounds');
   await press(page, /^Round 1/);

@@ -47,9 +47,12 @@ async function savePhoneScreenshots(page: Page, name: string): Promise<void> {
   await saveScreenshot(page, 'small', name);
   await emulatePhone(PHONE);
   await saveScreenshot(page, 'phone', name);
+  await page.evaluate(() => globalThis.devControls?.setFontScale(2));
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.evaluate(setLargeText, true);
   await saveScreenshot(page, 'large-text', name);
   await page.evaluate(setLargeText, false);
+  await page.evaluate(() => globalThis.devControls?.setFontScale(1));
 }
 
 /**

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
 
+import { Dialog } from './dialog';
 import { RowCard } from '../sheet/card';
 import { IconButton } from '../sheet/icon-button';
 import { ListRow } from '../sheet/list-row';
-import { Dialog } from './dialog';
 
 export type MenuAction = {
   label: string;

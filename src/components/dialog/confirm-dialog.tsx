@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../app-text';
-import { Button } from '../sheet/button';
 import { Dialog } from './dialog';
+import { Button } from '../sheet/button';
 
 type ConfirmDialogProps = {
   title: string;

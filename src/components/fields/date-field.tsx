@@ -5,11 +5,11 @@ import { formatRelativeDate } from '@/domain/format';
 import { addLocalDays, type LocalDate } from '@/domain/local-date';
 import { useToday } from '@/hooks/use-today';
 
+import { Calendar } from './calendar';
 import { Dialog } from '../dialog/dialog';
 import { ChoiceChip } from '../sheet/choice-chip';
 import { IconButton } from '../sheet/icon-button';
 import { FieldRow } from '../sheet/list-row';
-import { Calendar } from './calendar';
 
 type DateFieldProps = {
   label: string;

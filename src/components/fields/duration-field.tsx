@@ -6,11 +6,11 @@ import { MINUTES_PER_HOUR } from '@/domain/local-date';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/records/session';
 import { spacing } from '@/theme';
 
+import { NumberSelect } from './number-select';
+import { MINUTE_OPTIONS } from './time-field';
 import { ChipGroup, ChoiceChip } from '../sheet/choice-chip';
 import { FieldRow } from '../sheet/list-row';
 import { Notice } from '../sheet/notice';
-import { NumberSelect } from './number-select';
-import { MINUTE_OPTIONS } from './time-field';
 
 const HOUR_OPTIONS = createRange(0, MAX_DURATION_MIN / MINUTES_PER_HOUR);
 

@@ -5,8 +5,8 @@ import { formatHour, padTwoDigits } from '@/domain/format';
 import { MINUTE_STEP, MINUTES_PER_HOUR } from '@/domain/local-date';
 import { use24HourClock } from '@/hooks/use-24-hour-clock';
 
-import { FieldRow } from '../sheet/list-row';
 import { NumberSelect } from './number-select';
+import { FieldRow } from '../sheet/list-row';
 
 const HOUR_OPTIONS = createRange(0, 23);
 export const MINUTE_OPTIONS = createRange(0, MINUTES_PER_HOUR - MINUTE_STEP, MINUTE_STEP);

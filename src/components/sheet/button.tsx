@@ -37,7 +37,8 @@ export function Button({
   isDisabled,
   isBusy,
 }: ButtonProps): ReactNode {
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } =
+    VARIANTS[isDisabled && variant === 'main' ? 'secondary' : variant];
   return (
     <Touchable
       onPress={onPress}

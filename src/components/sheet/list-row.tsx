@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/hooks/use-large-text';
 import { sizes, spacing } from '@/theme';
 
 import { AppText } from '../app-text';
@@ -40,26 +41,41 @@ export function ListRow({
   isDestructive,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
+  const isLargeText = useLargeText();
+  const details = (
+    <>
+      {value ? (
+        <AppText
+          variant="secondary"
+          numberOfLines={isLargeText ? undefined : 2}
+          style={isLargeText ? styles.stackedValue : styles.value}
+        >
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'secondaryText'} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="row" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText
+          variant="row"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={isLargeText ? undefined : 2}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText variant="secondary" numberOfLines={isLargeText ? 4 : 2}>
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value ? (
-        <AppText variant="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      {!isLargeText && details}
       {isSelected && <Icon source={Check} color="accent" />}
       {hasChevron && <Icon source={ChevronRight} color="secondaryText" size={sizes.smallIcon} />}
     </>
@@ -110,6 +126,13 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
+  stackedDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  stackedValue: { flexShrink: 1 },
   field: {
     minHeight: sizes.row,
     flexDirection: 'row',

@@ -5,8 +5,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 
-import { DisplayText } from '../panel/display-text';
 import { IconButton } from './icon-button';
+import { DisplayText } from '../panel/display-text';
 
 type StepperProps = {
   /** Spoken, not drawn. */

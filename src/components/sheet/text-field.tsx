@@ -1,13 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '@/theme';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { Touchable } from '../touchable';
+
+/** A native multiline input grows with its text; a browser's does only with this property. */
+const GROW_WITH_CONTENT = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 /** A `TextInput` with the theme's text, and no frame. */
 export function PlainTextInput({
@@ -21,7 +24,7 @@ export function PlainTextInput({
       keyboardAppearance="dark"
       maxFontSizeMultiplier={maxFontScales.sheet}
       {...props}
-      style={[styles.input, style]}
+      style={[styles.input, props.multiline && GROW_WITH_CONTENT, style]}
     />
   );
 }

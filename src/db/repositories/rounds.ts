@@ -5,8 +5,8 @@ import type { Partner, Round, RoundResult } from '@/domain/records/round';
 import { buildInCondition } from '../bulk-sql';
 import type { Reader, Transaction } from '../database';
 import { saveRecords } from '../records';
-import { partners, rounds, sessions } from '../schema/records';
 import { listRecentSessionIds, NEWEST_SESSION_FIRST } from './recent-sessions';
+import { partners, rounds, sessions } from '../schema/records';
 
 /** `partner` is null when the round's partner was deleted. */
 export type SessionRound = Round & { partner: Partner | null };

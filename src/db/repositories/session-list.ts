@@ -9,9 +9,9 @@ import { normalizeSearchText, searchItems } from '@/domain/search';
 
 import { buildInCondition } from '../bulk-sql';
 import type { Reader } from '../database';
-import { partners, rounds, sessions, techniqueTags } from '../schema/records';
 import { NEWEST_SESSION_FIRST } from './recent-sessions';
 import { listCustomTechniques } from './technique-tags';
+import { partners, rounds, sessions, techniqueTags } from '../schema/records';
 
 export type SessionCursor = Pick<Session, 'date' | 'startMinute' | 'id'>;
 

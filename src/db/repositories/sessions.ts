@@ -6,10 +6,10 @@ import type { SessionFormValues } from '@/domain/session-form';
 
 import type { Reader, Transaction } from '../database';
 import { getRecord, saveRecord } from '../records';
-import { sessions } from '../schema/records';
 import { NEWEST_SESSION_FIRST } from './recent-sessions';
 import { appendRounds, listSessionRounds, type SessionRound } from './rounds';
 import { listSessionTags, replaceSessionTags } from './technique-tags';
+import { sessions } from '../schema/records';
 
 export type SessionDetail = { session: Session; tags: TagSelection[]; rounds: SessionRound[] };
 

@@ -9,8 +9,8 @@ import {
 import { buildInCondition } from '../bulk-sql';
 import type { Reader, Transaction } from '../database';
 import { deleteRecords, saveRecords } from '../records';
-import { customTechniques, sessions, techniqueTags } from '../schema/records';
 import { listRecentSessionIds, NEWEST_SESSION_FIRST } from './recent-sessions';
+import { customTechniques, sessions, techniqueTags } from '../schema/records';
 
 export async function listSessionTags({ orm }: Reader, sessionId: string): Promise<TagSelection[]> {
   const { techniqueKey, role, occurrenceCount } = techniqueTags;

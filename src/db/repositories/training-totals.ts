@@ -4,8 +4,8 @@ import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/dom
 import { calculateStreak, type WeeklySessionCounts } from '@/domain/streak';
 
 import type { Reader } from '../database';
-import { sessions } from '../schema/records';
 import { listGoalChanges } from './profiles';
+import { sessions } from '../schema/records';
 
 /** Both ends are inclusive. */
 export type DateRange = { startDate: LocalDate; endDate: LocalDate };

@@ -42,13 +42,11 @@ export function LastSessionBanner({
     session.roundCount > 0
       ? `${formatCount(session.roundCount, 'round')} ${formatTaps(session)}`
       : undefined;
-  // The display fits 22 characters of the title line on the narrowest phone.
-  const duration = title.length > 13 ? `${session.durationMin}m` : `${session.durationMin} min`;
 
   return (
     <DisplayBanner
       title={title}
-      value={duration}
+      value={`${session.durationMin} min`}
       subtitle={start}
       detail={rounds}
       accessibilityLabel={`Last session: ${title}, ${start}, ${formatCount(session.durationMin, 'minute')}`}

@@ -29,7 +29,7 @@ import {
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useProfileLabel } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 import { DrilledField, SubmissionsField } from './tag-fields';
 
@@ -146,6 +146,7 @@ export function SessionForm({
         value={values.notes}
         error={errors.notes}
         onChangeText={(notes) => setValues({ notes })}
+        style={styles.notes}
       />
     </Sheet>
   );
@@ -154,6 +155,7 @@ export function SessionForm({
 const styles = StyleSheet.create({
   segmentRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   segments: { flexGrow: 1 },
+  notes: { minHeight: sizes.touchTarget },
   roundsSwitch: {
     gap: spacing.sm,
     paddingRight: spacing.md,

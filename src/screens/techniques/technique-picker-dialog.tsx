@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
+import { Icon } from '@/components/icon';
 import { Button } from '@/components/sheet/button';
 import { RowCard } from '@/components/sheet/card';
 import { ListRow } from '@/components/sheet/list-row';
@@ -21,7 +22,7 @@ import {
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfileState } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { NewTechniqueDialog } from './new-technique-dialog';
 
@@ -100,6 +101,9 @@ export function TechniquePickerDialog({
         subtitle={subtitle}
         accessibilityLabel={technique.name}
         isSelected={isSelected}
+        trailing={
+          !isSelected && <Icon source={Plus} color="secondaryText" size={sizes.smallIcon} />
+        }
         onPress={() => onPick(technique.key)}
       />
     );
