@@ -9,6 +9,7 @@ import type { RecordOf, RecordType } from '@/domain/records/record-types';
 
 import { type DemoLogSize, loadDemoLog } from '../demo/demo-log';
 import { fakeBilling } from '../services';
+import { signInToEmulators } from './account-sections';
 
 /** What browser tests call as `window.devControls` to prepare data. */
 export type DevControls = {
@@ -18,6 +19,7 @@ export type DevControls = {
   /** Sets the fake store's expiry, and resolves once the app has stored the entitlement. */
   setProExpiry: (expiresAt: number) => Promise<void>;
   billing: typeof fakeBilling;
+  signIn: (uid: string) => Promise<void>;
   navigate: (path: string) => void;
   /** Makes `useWindowDimensions` report `fontScale` until the next resize. */
   setFontScale: (fontScale: number) => void;
@@ -38,6 +40,7 @@ export function createDevControls(database: Database): DevControls {
       await database.write((transaction) => setLocalValue(transaction, ENTITLEMENT, entitlement));
     },
     billing: fakeBilling,
+    signIn: (uid) => signInToEmulators(database, uid),
     navigate: (path) => router.navigate(path),
     setFontScale(fontScale) {
       const subscription = Dimensions.addEventListener('change', (dimensions) => {

@@ -11,6 +11,7 @@ import { formatCount } from '@/domain/format';
 import { useDatabase } from '@/hooks/app-context';
 import { colors, radii, spacing } from '@/theme';
 
+import { AccountSections } from './account-sections';
 import { createDevControls } from './dev-controls';
 import { DEMO_LOG_SIZES, loadDemoLog } from '../demo/demo-log';
 
@@ -54,6 +55,7 @@ export function DevMenu(): ReactNode {
               />
             ))}
           </RowCard>
+          <AccountSections onChoose={closeMenu} />
         </Dialog>
       )}
     </>

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { AccountTasks } from '@/screens/account/account-tasks';
+
 /** The work that continues whichever screen is open. Each task is a component with no view. */
 export function BackgroundTasks(): ReactNode {
-  return null;
+  return (
+    <>
+      <AccountTasks />
+    </>
+  );
 }
