@@ -1,0 +1,1 @@
+export const chartSizes = { barHeight: 8, barValueWidth: 28 } as const;
