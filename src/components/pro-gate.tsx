@@ -22,7 +22,13 @@ export function ReadOnlyNotice({ feature }: { feature: ProFeature }): ReactNode 
 }
 
 /** Opens the paywall, and leaves the route if the user comes back without access. */
-function LockedSheet({ feature }: { feature: ProFeature }): ReactNode {
+function PaywallRedirect({
+  feature,
+  children,
+}: {
+  feature: ProFeature;
+  children: ReactNode;
+}): ReactNode {
   const hasOpenedPaywall = useRef(false);
   useFocusEffect(
     useCallback(() => {
@@ -34,21 +40,30 @@ function LockedSheet({ feature }: { feature: ProFeature }): ReactNode {
       }
     }, [feature]),
   );
-  return <Sheet title={PRO_FEATURE_LABELS[feature]} />;
+  return children;
 }
 
 type ProGateProps = {
   feature: ProFeature;
   /** Whether the feature has stored records; undefined while that is being read. */
   hasRecords: boolean | undefined;
+  /** Shown beneath the paywall. Defaults to an empty sheet, so a panel must supply its own. */
+  lockedView?: ReactNode;
   children: ReactNode;
 };
 
 /** Renders a Pro sheet for a user who has access or records to read, and else the paywall. */
-export function ProGate({ feature, hasRecords, children }: ProGateProps): ReactNode {
+export function ProGate({
+  feature,
+  hasRecords,
+  lockedView = <Sheet title={PRO_FEATURE_LABELS[feature]} />,
+  children,
+}: ProGateProps): ReactNode {
   const isPro = useProAccess();
   if (isPro || hasRecords) {
     return children;
   }
-  return hasRecords === false ? <LockedSheet feature={feature} /> : null;
+  return hasRecords === false ? (
+    <PaywallRedirect feature={feature}>{lockedView}</PaywallRedirect>
+  ) : null;
 }
