@@ -16,10 +16,10 @@ import { getSyncCounts, type SyncCounts } from '@/sync/outbox';
 import { createSyncRunner, type SyncRunner } from '@/sync/sync-runner';
 import type { SyncStatus } from '@/sync/sync-status';
 
-import { createFakeBilling, type FakeBilling } from '../dev/stand-ins/fake-billing';
 import { connectFakeBackend, type FakeConnection, FakeServer } from './fake-backend';
 import { createTestDatabase, TEST_NOW, type TestDatabase } from './test-database';
 import { waitUntil } from './wait-until';
+import { createFakeBilling, type FakeBilling } from '../dev/stand-ins/fake-billing';
 
 export const ALEX: Account = { uid: 'alex@matside.test', email: 'alex@matside.test' };
 export const PRO_ENTITLEMENT: Entitlement = {

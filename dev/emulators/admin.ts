@@ -6,12 +6,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { Account } from '@/domain/account';
 
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './config';
+import { TEST_LOGINS } from './test-logins';
 import { grantInstructorRole, grantPro } from '../../functions/admin/commands';
 import type { FirebaseServices } from '../../functions/src/services';
 import { ignoreMissingUser } from '../../functions/src/users';
 import { getMailboxReference } from '../functions/mailbox';
-import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './config';
-import { TEST_LOGINS } from './test-logins';
 
 const DAY_MS = 24 * 60 * 60_000;
 

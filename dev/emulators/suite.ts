@@ -4,9 +4,9 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { bundleFunctions } from '../../functions/bundle';
 import { seedTestLogins } from './admin';
 import { createEmulatorConfig, EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from './config';
+import { bundleFunctions } from '../../functions/bundle';
 
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 500;

@@ -2,9 +2,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getMailboxReference } from './mailbox';
 import { createFunctions } from '../../functions/src/create-functions';
 import { parseFakeReceipt } from '../stand-ins/fake-receipt';
-import { getMailboxReference } from './mailbox';
 
 const app = initializeApp();
 const firestore = getFirestore(app);

@@ -3,10 +3,10 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { RECORD_TYPES } from '@/domain/records/record-types';
 import { createTestFunctionServices, type TestFunctionServices } from '@test/function-services';
 
-import { grantInstructorRole, grantPro } from '../admin/commands';
 import { markAccountDeleted, MARKER_RETENTION_MS, purgeAccount } from './account-deletion';
 import { createFunctions } from './create-functions';
 import { sendSignInCode } from './sign-in';
+import { grantInstructorRole, grantPro } from '../admin/commands';
 
 let services: TestFunctionServices;
 

@@ -1,6 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { type CallableOptions, onCall } from 'firebase-functions/https';
-import { onSchedule } from 'firebase-functions/scheduler';
+import { type CallableOptions, type HttpsFunction, onCall } from 'firebase-functions/https';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import {
   codeRequestSchema,
@@ -16,11 +16,23 @@ import { redeemSignInCode, sendSignInCode } from './sign-in';
 
 const PURGE_TIMEOUT_SECONDS = 540;
 
+type CallableName =
+  | 'getServerTime'
+  | 'requestSignInCode'
+  | 'verifySignInCode'
+  | 'verifyEntitlement'
+  | 'deleteAccount';
+
+type BackendFunctions = Record<CallableName, HttpsFunction> & {
+  purgeDeletedAccount: ReturnType<typeof onDocumentCreated<'accountDeletions/{uid}'>>;
+  finishAccountDeletions: ScheduleFunction;
+};
+
 /** `mailSecrets` are the secrets that `services.sendMail` reads. */
 export function createFunctions(
   services: FunctionServices,
   mailSecrets: CallableOptions['secrets'] = [],
-) {
+): BackendFunctions {
   return {
     getServerTime: onCall(() => ({ now: services.getNow() })),
 

@@ -1,8 +1,8 @@
 import { createTestFunctionServices, type TestFunctionServices } from '@test/function-services';
 
-import { grantPro } from '../admin/commands';
 import { markAccountDeleted } from './account-deletion';
 import { applyReceipt } from './entitlements';
+import { grantPro } from '../admin/commands';
 
 let services: TestFunctionServices;
 

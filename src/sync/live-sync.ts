@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@/domain/collections';
 import type { RecordType } from '@/domain/records/record-types';
 import type { BackendError, RemoteDocument } from '@/services/backend';
 
@@ -9,13 +10,15 @@ import type { SyncContext } from './sync-context';
 
 /** A listener keeps every document that it reports in memory, so a larger upload runs without. */
 const MAX_LIVE_UPLOAD_COUNT = 500;
+/** Screens cannot read while a batch is applied. */
+const MAX_BATCH_SIZE = 500;
 
 type Notifier = { notify: () => void; waitForNotification: () => Promise<void> };
 
 /** A notification that arrives while nobody waits ends the next wait at once. */
 function createNotifier(): Notifier {
   let notify = (): void => undefined;
-  const createNotification = () => new Promise<void>((resolve) => (notify = resolve));
+  const createNotification = (): Promise<void> => new Promise((resolve) => (notify = resolve));
   let notification = createNotification();
   return {
     notify: () => notify(),
@@ -41,7 +44,11 @@ async function exchangeChanges(context: SyncContext, isEntitled: () => boolean):
     backend.records.watchRecords(
       query,
       (documents) => {
-        batches.push({ type: query.type, documents });
+        // Oldest first, because each batch moves the cursor.
+        const sorted = [...documents].sort((first, second) => first.syncedAt - second.syncedAt);
+        for (const batch of splitIntoChunks(sorted, MAX_BATCH_SIZE)) {
+          batches.push({ type: query.type, documents: batch });
+        }
         notify();
       },
       (error) => {

@@ -46,7 +46,7 @@ export async function runSyncAttempt(
   account: Account,
   entitlement: Entitlement,
 ): Promise<SyncStatus> {
-  const isEntitled = () => hasProAccess(entitlement, context.serverClock.getNow());
+  const isEntitled = (): boolean => hasProAccess(entitlement, context.serverClock.getNow());
 
   if (!isEntitled()) {
     const shouldDownload = entitlement.tier === 'pro' && (await needsReadOnlyDownload(context));

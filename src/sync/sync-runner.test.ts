@@ -24,8 +24,8 @@ import {
 import { addProfile, addSession } from '@test/test-database';
 import { waitUntil } from '@test/wait-until';
 
-import { loadDemoLog } from '../../dev/demo/demo-log';
 import type { SyncStatus } from './sync-status';
+import { loadDemoLog } from '../../dev/demo/demo-log';
 
 let server: ReturnType<typeof createProServer>;
 let phone: SyncDevice<FakeConnection>;

@@ -78,7 +78,7 @@ function SignedInContent({ account, isDeleting, onExit }: SignedInContentProps):
     return null;
   }
   const unsyncedCount = counts.pendingCount + counts.failedCount;
-  const closeDialog = () => setOpenDialog(null);
+  const closeDialog = (): void => setOpenDialog(null);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -26,7 +26,7 @@ import { displayFontSizes, fontFamilies, spacing } from '@/theme';
 import { signInWithToken } from './account-actions';
 import { describeAccountError } from './account-messages';
 
-function useCodeRequest() {
+function useCodeRequest(): UseMutationResult<void, Error, CodeRequest> {
   const getBackend = useBackendLoader();
   return useMutation({
     networkMode: 'always',

@@ -70,6 +70,7 @@ const PRO_BENEFITS: readonly ProBenefit[] = [
 
 /** Returns every benefit, with the one that contains `leadingFeature` first. */
 export function listProBenefits(leadingFeature?: ProFeature): ProBenefit[] {
-  const isLeading = ({ features }: ProBenefit) => features.some((item) => item === leadingFeature);
+  const isLeading = ({ features }: ProBenefit): boolean =>
+    features.some((item) => item === leadingFeature);
   return [...PRO_BENEFITS.filter(isLeading), ...PRO_BENEFITS.filter((item) => !isLeading(item))];
 }
