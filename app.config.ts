@@ -2,6 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 
 const BACKGROUND_COLOR = '#121316';
 
+// Several plugins write each of these strings, and `false` in one would delete it for all.
+const CAMERA_USAGE =
+  'Matside uses the camera to scan partner cards and class codes, and to take the photos and clips that you add.';
+const MICROPHONE_USAGE = 'Matside uses the microphone when you dictate a note or record a clip.';
+
 const config: ExpoConfig = {
   name: 'Matside',
   slug: 'matside',
@@ -18,6 +23,15 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.matside',
+    permissions: [
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.READ_HEART_RATE',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundColor: BACKGROUND_COLOR,
       foregroundImage: './assets/adaptive-icon.png',
@@ -33,6 +47,35 @@ const config: ExpoConfig = {
     ],
     'expo-localization',
     'expo-sqlite',
+    // Health Connect needs API level 26.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_USAGE,
+        microphonePermission: MICROPHONE_USAGE,
+        photosPermission:
+          'Matside copies the photos and clips that you choose into your notes and techniques.',
+      },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_USAGE,
+        speechRecognitionPermission:
+          'Matside turns your speech into the text of a note when you dictate.',
+      },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Matside reads your martial-arts and wrestling workouts so that you can log them, and your heart rate during your sessions.',
+        NSHealthUpdateUsageDescription: 'Matside saves your sessions as martial-arts workouts.',
+      },
+    ],
+    'react-native-health-connect',
   ],
 };
 

@@ -30,3 +30,6 @@ jest.mock('expo-linking', () => ({
   resolveScheme: () => 'matside',
   addEventListener: () => ({ remove: () => undefined }),
 }));
+
+// This library throws at import without its native half.
+jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
