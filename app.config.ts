@@ -19,11 +19,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.matside',
     supportsTablet: false,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.matside',
     permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.WRITE_EXERCISE',
       'android.permission.health.READ_HEART_RATE',
@@ -47,6 +49,30 @@ const config: ExpoConfig = {
     ],
     'expo-localization',
     'expo-sqlite',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_USAGE,
+        microphonePermission: MICROPHONE_USAGE,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_USAGE,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#FFB020',
+        sounds: ['./assets/sounds/round_start.wav', './assets/sounds/round_end.wav'],
+      },
+    ],
     // Health Connect needs API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [

@@ -129,5 +129,10 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', ...THEME_TOKEN_RULES] },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' },
+    },
+  },
 ]);

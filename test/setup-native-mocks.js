@@ -33,3 +33,15 @@ jest.mock('expo-linking', () => ({
 
 // This library throws at import without its native half.
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
+
+jest.mock('expo-camera', () => require('./fake-camera').expoCameraMock);
+jest.mock('expo-notifications', () => require('./fake-notifications').expoNotificationsMock);
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: async () => undefined,
+  createAudioPlayer: () => ({ seekTo: async () => undefined, play: () => undefined }),
+}));
+
+beforeEach(() => {
+  require('./fake-camera').fakeCamera.reset();
+  require('./fake-notifications').fakeNotifications.reset();
+});
