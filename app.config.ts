@@ -40,7 +40,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
     },
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: {
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: BACKGROUND_COLOR,
+    description: 'A training log for grapplers.',
+  },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     [

@@ -8,6 +8,8 @@ import type { Services } from '@/services/services';
 import { createEmulatorConfig } from './emulators/config';
 import { createFakeBilling } from './stand-ins/fake-billing';
 
+const WEB_APP_KEY = 'isSubscriptionRequired';
+
 const isWeb = Platform.OS === 'web';
 
 /** The emulators run on the computer that serves the bundle. */
@@ -19,5 +21,12 @@ export const devServices: Services = {
   ...DEVICE_SERVICES,
   billing: fakeBilling,
   mediaStore: null,
+  isSubscriptionRequired: isWeb && localStorage.getItem(WEB_APP_KEY) === 'true',
   backendConfig: createEmulatorConfig(emulatorHost),
 };
+
+/** Switches a browser between the phone app and the web app, which needs a subscriber's sign-in. */
+export function toggleWebApp(): void {
+  localStorage.setItem(WEB_APP_KEY, String(!devServices.isSubscriptionRequired));
+  location.assign('/');
+}

@@ -43,6 +43,7 @@ export async function renderApp(
     billing: BILLING_WITHOUT_STORE,
     mediaStore: null,
     backendConfig: null,
+    isSubscriptionRequired: false,
     ...overrides,
   };
   render(

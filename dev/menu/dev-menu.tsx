@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Dialog } from '@/components/dialog/dialog';
@@ -11,6 +11,7 @@ import { formatCount } from '@/domain/format';
 import { useDatabase } from '@/hooks/app-context';
 import { colors, radii, spacing } from '@/theme';
 
+import { devServices, toggleWebApp } from '../services';
 import { AccountSections } from './account-sections';
 import { createDevControls } from './dev-controls';
 import { DEMO_LOG_SIZES, loadDemoLog } from '../demo/demo-log';
@@ -56,6 +57,16 @@ export function DevMenu(): ReactNode {
             ))}
           </RowCard>
           <AccountSections onChoose={closeMenu} />
+          {Platform.OS === 'web' && (
+            <RowCard>
+              <ListRow
+                title={
+                  devServices.isSubscriptionRequired ? 'Run as the phone app' : 'Run as the web app'
+                }
+                onPress={toggleWebApp}
+              />
+            </RowCard>
+          )}
         </Dialog>
       )}
     </>

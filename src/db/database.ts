@@ -13,6 +13,8 @@ export type Transaction = Reader & {
   /** The clock's value when the transaction began. */
   now: number;
   deviceId: string;
+  /** Whether every save needs Pro access, and not only that of a Pro record. */
+  isSubscriptionRequired: boolean;
   createId: () => string;
 };
 
@@ -38,6 +40,7 @@ export type Database = {
 
 export type DatabaseDependencies = {
   connection: SqliteConnection;
+  isSubscriptionRequired?: boolean;
   getNow: () => number;
   createId: () => string;
 };
@@ -49,6 +52,7 @@ export async function openDatabase({
   connection,
   getNow,
   createId,
+  isSubscriptionRequired = false,
 }: DatabaseDependencies): Promise<Database> {
   await applyMigrations(connection);
 
@@ -71,7 +75,9 @@ export async function openDatabase({
     read: (run) => mutex.runExclusive(() => run({ orm })),
     async write(run, options) {
       const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => run({ orm, now: getNow(), deviceId, createId })),
+        runInTransaction(connection, () =>
+          run({ orm, now: getNow(), deviceId, createId, isSubscriptionRequired }),
+        ),
       );
       if (!options?.isSilent) {
         await Promise.allSettled([...listeners].map(async (listener) => listener()));

@@ -1,4 +1,4 @@
-import { isProWrite } from '@/domain/entitlement';
+import { isHealingWrite, isProWrite } from '@/domain/entitlement';
 import { parseRecord, type RecordOf, type RecordType } from '@/domain/records/record-types';
 
 import type { Reader, Transaction } from './database';
@@ -16,7 +16,7 @@ import { tombstones } from './schema/changes';
 type ContentById<Type extends RecordType> = Map<string, RecordOf<Type> | null>;
 
 /** Stamps a new version for each record whose content differs from the stored one. */
-async function createChanges<Type extends RecordType>(
+export async function createChanges<Type extends RecordType>(
   transaction: Transaction,
   type: Type,
   contentById: ContentById<Type>,
@@ -52,10 +52,15 @@ export async function saveRecords<Type extends RecordType>(
 ): Promise<void> {
   const contentById = new Map(records.map((record) => [record.id, parseRecord(type, record)]));
   const changes = await createChanges(transaction, type, contentById);
-  const needsProAccess = changes.some(
-    ({ previous, next }) =>
-      next.content && isProWrite(type, previous?.content ?? null, next.content),
-  );
+  const needsProAccess = changes.some(({ previous, next: { content } }) => {
+    const previousContent = previous?.content ?? null;
+    return (
+      content &&
+      (transaction.isSubscriptionRequired
+        ? !isHealingWrite(previousContent, content)
+        : isProWrite(type, previousContent, content))
+    );
+  });
   if (needsProAccess) {
     await assertProAccess(transaction);
   }

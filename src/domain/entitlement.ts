@@ -29,6 +29,18 @@ const PRO_RECORD_TYPES: readonly RecordType[] = [
   'issues',
 ];
 
+/** Returns whether `next` only marks the injury `previous` as healed, which never needs Pro. */
+export function isHealingWrite(
+  previous: RecordOf<RecordType> | null,
+  next: RecordOf<RecordType>,
+): boolean {
+  if (!previous || !('healedDate' in next) || next.status !== 'healed') {
+    return false;
+  }
+  const healedPrevious = { ...previous, status: next.status, healedDate: next.healedDate };
+  return JSON.stringify(healedPrevious) === JSON.stringify(next);
+}
+
 /** Returns whether saving `next` over `previous` needs Pro access. Deleting never does. */
 export function isProWrite(
   type: RecordType,
@@ -39,9 +51,5 @@ export function isProWrite(
     const previousKeys = previous && 'photoKeys' in previous ? previous.photoKeys : [];
     return next.photoKeys.some((key) => !previousKeys.includes(key));
   }
-  if ('healedDate' in next && next.status === 'healed' && previous) {
-    const healedPrevious = { ...previous, status: next.status, healedDate: next.healedDate };
-    return JSON.stringify(healedPrevious) !== JSON.stringify(next);
-  }
-  return PRO_RECORD_TYPES.includes(type);
+  return PRO_RECORD_TYPES.includes(type) && !isHealingWrite(previous, next);
 }

@@ -10,10 +10,16 @@ import {
   parseLocalDate,
 } from './local-date';
 import type { TapRecord } from './records/round';
-import type { Session, SessionFormat, SessionKind } from './records/session';
+import type { Session, SessionFormat, SessionKind, TagRole } from './records/session';
 
 export const KIND_LABELS: Record<SessionKind, string> = { gi: 'Gi', nogi: 'No-gi' };
 export const FORMAT_LABELS: Record<SessionFormat, string> = { class: 'Class', openmat: 'Open mat' };
+
+export const TAG_ROLE_LABELS: Record<TagRole, string> = {
+  drilled: 'Drilled',
+  subLanded: 'Submissions landed',
+  subSuffered: 'Submissions suffered',
+};
 
 const EFFORT_LABELS = ['Very light', 'Light', 'Moderate', 'Hard', 'All out'];
 

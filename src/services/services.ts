@@ -15,4 +15,6 @@ export type Services = {
   mediaStore: MediaStore | null;
   /** Null turns off accounts, sync and club check-in. */
   backendConfig: BackendConfig | null;
+  /** True in the web app: the log opens only for a subscriber, and is read-only after expiry. */
+  isSubscriptionRequired: boolean;
 };

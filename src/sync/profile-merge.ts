@@ -1,53 +1,23 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Reader, Transaction } from '@/db/database';
 import { getLocalValue, setLocalValue } from '@/db/local-values';
+import { listReassignedRecords, listSetupRecords, type RecordGroup } from '@/db/profile-records';
 import { getRecordTable, getRecordVersions } from '@/db/record-versions';
 import { saveRecords } from '@/db/records';
 import { ACTIVE_PROFILE_ID } from '@/db/repositories/profiles';
 import { outbox } from '@/db/schema/changes';
-import { profiles, promotions, weeklyGoalChanges } from '@/db/schema/records';
+import { profiles } from '@/db/schema/records';
+import { matchProfiles } from '@/domain/profile-match';
 import { parseRecordDocument } from '@/domain/record-document';
 import type { Profile } from '@/domain/records/profile';
-import {
-  parseRecord,
-  RECORD_TYPES,
-  type RecordOf,
-  type RecordType,
-} from '@/domain/records/record-types';
-import { normalizeSearchText } from '@/domain/search';
+import type { RecordType } from '@/domain/records/record-types';
 import type { RecordPage, RemoteDocument } from '@/services/backend';
 
 import { applyRemoteDocuments } from './apply-remote';
 import { buildOutboxCondition } from './outbox';
 import type { SyncContext } from './sync-context';
 import { getSyncState, updateSyncState } from './sync-state';
-
-/** A profile that only this device has, and the account's profile that may be the same person. */
-type ProfileMatch = { local: Profile; account: Profile; needsAnswer: boolean };
-
-function findOwner(candidates: readonly Profile[]): Profile | undefined {
-  return candidates.filter(({ isChild }) => !isChild).sort((a, b) => a.createdAt - b.createdAt)[0];
-}
-
-function matchProfiles(localProfiles: Profile[], accountProfiles: Profile[]): ProfileMatch[] {
-  const accountIds = new Set(accountProfiles.map(({ id }) => id));
-  const localOwner = findOwner(localProfiles);
-  const accountOwner = findOwner(accountProfiles);
-  return localProfiles
-    .filter(({ id }) => !accountIds.has(id))
-    .flatMap((local): ProfileMatch[] => {
-      if (local === localOwner && accountOwner) {
-        return [{ local, account: accountOwner, needsAnswer: false }];
-      }
-      const account = accountProfiles.find(
-        ({ name, isChild }) =>
-          isChild === local.isChild &&
-          normalizeSearchText(name) === normalizeSearchText(local.name),
-      );
-      return account ? [{ local, account, needsAnswer: true }] : [];
-    });
-}
 
 /** Removes a record without a tombstone: the account never had it. */
 async function discardRecord({ orm }: Transaction, type: RecordType, id: string): Promise<void> {
@@ -58,37 +28,20 @@ async function discardRecord({ orm }: Transaction, type: RecordType, id: string)
 
 /** Discards `profile` with the promotion and goal that were created with it and never edited. */
 async function discardProfile(transaction: Transaction, profile: Profile): Promise<void> {
-  const tables = { promotions, weeklyGoalChanges };
-  for (const type of ['promotions', 'weeklyGoalChanges'] as const) {
-    const table = tables[type];
-    const [row, ...otherRows] = await transaction.orm
-      .select({ id: table.id })
-      .from(table)
-      .where(and(eq(table.profileId, profile.id), eq(table.updatedAt, profile.createdAt)));
-    // Several rows of that instant are an imported history, not the answers to onboarding.
-    if (row && otherRows.length === 0) {
-      await discardRecord(transaction, type, row.id);
-    }
+  for (const { type, id } of await listSetupRecords(transaction, profile)) {
+    await discardRecord(transaction, type, id);
   }
   await discardRecord(transaction, 'profiles', profile.id);
 }
 
-type RecordsToMove = { type: RecordType; records: RecordOf<RecordType>[] };
-
 /** Returns the records of merged profiles, each with the id of the profile that replaced it. */
-async function listRecordsToMove(reader: Reader): Promise<RecordsToMove[]> {
+async function listRecordsToMove(reader: Reader): Promise<RecordGroup[]> {
   const { mergedProfileIds } = await getSyncState(reader);
-  const groups: RecordsToMove[] = [];
+  const groups: RecordGroup[] = [];
   for (const [mergedId, profileId] of Object.entries(mergedProfileIds)) {
-    for (const type of RECORD_TYPES) {
-      const table = getRecordTable(type);
-      if ('profileId' in table) {
-        const rows = await reader.orm.select().from(table).where(eq(table.profileId, mergedId));
-        groups.push({ type, records: rows.map((row) => parseRecord(type, { ...row, profileId })) });
-      }
-    }
+    groups.push(...(await listReassignedRecords(reader, mergedId, profileId)));
   }
-  return groups.filter(({ records }) => records.length > 0);
+  return groups;
 }
 
 async function moveRecords(transaction: Transaction): Promise<void> {
@@ -154,7 +107,7 @@ export async function mergeProfiles(context: SyncContext): Promise<Profile | nul
     await applyRemoteDocuments(transaction, 'profiles', documents);
     const merges = matches.filter(({ local }) => sameNameAnswers[local.id] !== false);
     const mergedProfileIds = Object.fromEntries(
-      merges.map(({ local, account }) => [local.id, account.id]),
+      merges.map(({ local, incoming }) => [local.id, incoming.id]),
     );
     await updateSyncState(transaction, () => ({ areProfilesMatched: true, mergedProfileIds }));
     for (const { local } of merges) {

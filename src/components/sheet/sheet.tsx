@@ -31,13 +31,13 @@ export function goBack(): void {
 
 /** One screen of a sheet. */
 export function Sheet({ title, subtitle, action, ...bodyProps }: SheetProps): ReactNode {
-  const { closeSheet, createDragGesture } = useSheetControls();
+  const { isDocked, closeSheet, createDragGesture } = useSheetControls();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [hasPreviousScreen] = useState(() => (navigation.getState()?.index ?? 0) > 0);
+  const [hasPreviousScreen] = useState(() => !isDocked && (navigation.getState()?.index ?? 0) > 0);
 
   const backButton = <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />;
-  const closeButton = <IconButton label="Close" icon={X} onPress={closeSheet} />;
+  const closeButton = !isDocked && <IconButton label="Close" icon={X} onPress={closeSheet} />;
 
   return (
     <View aria-hidden={!isFocused} style={styles.sheet}>

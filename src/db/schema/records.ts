@@ -82,6 +82,7 @@ export const sessions = sqliteTable(
     searchText: text().notNull(),
   },
   (table) => [
+    index('sessionsByClubClass').on(table.clubClassId, table.profileId),
     index('sessionsByDate').on(
       table.profileId,
       table.date,

@@ -22,9 +22,10 @@ import {
   formatSessionTitle,
   formatTaps,
   formatTimeOfDay,
+  TAG_ROLE_LABELS,
 } from '@/domain/format';
 import { sumTaps } from '@/domain/records/round';
-import { MAX_EFFORT, TAG_ROLES, type TagRole, type TagSelection } from '@/domain/records/session';
+import { MAX_EFFORT, TAG_ROLES, type TagSelection } from '@/domain/records/session';
 import { use24HourClock } from '@/hooks/use-24-hour-clock';
 import { useProfileLabel } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
@@ -35,18 +36,12 @@ import { spacing } from '@/theme';
 
 import { useRouteSession } from './use-route-session';
 
-const ROLE_TITLES: Record<TagRole, string> = {
-  drilled: 'Drilled',
-  subLanded: 'Submissions landed',
-  subSuffered: 'Submissions suffered',
-};
-
 function TagSections({ tags }: { tags: readonly TagSelection[] }): ReactNode {
   const catalog = useTechniqueCatalog();
   const usedRoles = TAG_ROLES.filter((role) => tags.some((tag) => tag.role === role));
   return usedRoles.map((role) => (
     <Fragment key={role}>
-      <SectionLabel title={ROLE_TITLES[role]} />
+      <SectionLabel title={TAG_ROLE_LABELS[role]} />
       <RowCard>
         {tags
           .filter((tag) => tag.role === role)

@@ -21,6 +21,7 @@ import { saveRecord } from '@/db/records';
 import { type ProfileSummary, setWeeklyGoal } from '@/db/repositories/profiles';
 import { formatCount } from '@/domain/format';
 import { nameSchema } from '@/domain/records/fields';
+import { useLastBackupLabel } from '@/hooks/use-last-backup-label';
 import { useProAccess } from '@/hooks/use-pro-access';
 import { useActiveProfile, useProfileLabel, useProfileState } from '@/hooks/use-profiles';
 import { useWrite } from '@/hooks/use-write';
@@ -53,6 +54,7 @@ export function SettingsScreen(): ReactNode {
   const profile = useActiveProfile();
   const { profiles } = useProfileState();
   const isPro = useProAccess();
+  const lastBackupLabel = useLastBackupLabel();
   const write = useWrite();
 
   return (
@@ -91,7 +93,12 @@ export function SettingsScreen(): ReactNode {
       </RowCard>
       <SectionLabel title="Your data" />
       <RowCard>
-        <ListRow title="Backup" icon={Archive} onPress={() => router.navigate('/backup')} />
+        <ListRow
+          title="Backup"
+          icon={Archive}
+          value={lastBackupLabel}
+          onPress={() => router.navigate('/backup')}
+        />
         <ListRow
           title="Import a spreadsheet"
           icon={FileDown}

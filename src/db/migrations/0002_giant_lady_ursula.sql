@@ -1,0 +1,1 @@
+CREATE INDEX `sessionsByClubClass` ON `sessions` (`clubClassId`,`profileId`);
