@@ -41,6 +41,7 @@ export const displayFontSizes = {
   medium: 20,
   large: 40,
   number: 56,
+  score: 80,
   largeNumber: 104,
   clock: 140,
 } as const;

@@ -17,7 +17,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@/domain/account';
-import { useDatabase } from '@/hooks/app-context';
+import { useDatabase, useServices } from '@/hooks/app-context';
 import { useBackendLoader } from '@/hooks/use-account';
 import { useProfileState } from '@/hooks/use-profiles';
 import { playHaptic } from '@/services/haptics';
@@ -168,6 +168,7 @@ function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): ReactNod
 }
 
 export function SignInScreen(): ReactNode {
+  const { isSubscriptionRequired } = useServices();
   const hasProfile = useProfileState().activeProfile !== null;
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -179,7 +180,7 @@ export function SignInScreen(): ReactNode {
 
   function finishSignIn(): void {
     playHaptic('success');
-    if (hasProfile) {
+    if (hasProfile || isSubscriptionRequired) {
       goBack();
     } else {
       // From onboarding, the account screen shows the log arriving.
