@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AccountTasks } from '@/screens/account/account-tasks';
+import { TimerTasks } from '@/screens/timer/timer-tasks';
 
 import { NotificationRouter } from './notification-router';
 
@@ -10,6 +11,7 @@ export function BackgroundTasks(): ReactNode {
     <>
       <AccountTasks />
       <NotificationRouter />
+      <TimerTasks />
     </>
   );
 }

@@ -22,6 +22,7 @@ import { formatRank } from '@/domain/format';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileState } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
+import { TimerBanner } from '@/screens/timer/timer-banner';
 import { spacing } from '@/theme';
 
 import { LastSessionBanner } from './last-session-banner';
@@ -89,7 +90,9 @@ export function HomeScreen(): ReactNode {
         {summary && (
           <>
             <WeekSummary summary={summary} today={today} />
-            <LastSessionBanner session={summary.lastSession} today={today} />
+            <TimerBanner>
+              <LastSessionBanner session={summary.lastSession} today={today} />
+            </TimerBanner>
           </>
         )}
       </DotMatrixDisplay>
