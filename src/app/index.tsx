@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/screens/home/home-screen';
+export { IndexScreen as default } from '@/shell/index-screen';

@@ -72,3 +72,8 @@ export function createSessionFormValues({
     shouldAddRounds: false,
   };
 }
+
+/** The draft key of a stored session's form. */
+export function getSessionDraftKey(sessionId: string): string {
+  return `session:${sessionId}`;
+}

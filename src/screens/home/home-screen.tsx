@@ -22,6 +22,8 @@ import { formatRank } from '@/domain/format';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileState } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
+import { CheckInBanner } from '@/screens/check-in/check-in-notices';
+import { usePendingCheckIns } from '@/screens/check-in/use-pending-check-ins';
 import { TimerBanner } from '@/screens/timer/timer-banner';
 import { spacing } from '@/theme';
 
@@ -32,6 +34,7 @@ export function HomeScreen(): ReactNode {
   const profile = useActiveProfile();
   const { profiles } = useProfileState();
   const today = useToday();
+  const [pendingCheckIn] = usePendingCheckIns();
   const summary = useDatabaseQuery(['home', profile.id, today], (reader) =>
     getHomeSummary(reader, profile.id, today),
   );
@@ -91,7 +94,11 @@ export function HomeScreen(): ReactNode {
           <>
             <WeekSummary summary={summary} today={today} />
             <TimerBanner>
-              <LastSessionBanner session={summary.lastSession} today={today} />
+              {pendingCheckIn ? (
+                <CheckInBanner checkIn={pendingCheckIn} />
+              ) : (
+                <LastSessionBanner session={summary.lastSession} today={today} />
+              )}
             </TimerBanner>
           </>
         )}

@@ -31,6 +31,7 @@ import { useProfileLabel } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
 import { useToday } from '@/hooks/use-today';
 import { useDeleteWithUndo } from '@/hooks/use-write';
+import { CheckInNotice } from '@/screens/check-in/check-in-notices';
 import { RoundRow } from '@/screens/rounds/round-row';
 import { spacing } from '@/theme';
 
@@ -115,6 +116,7 @@ function SessionSheet({ detail }: { detail: SessionDetail }): ReactNode {
         <AppText variant="secondary">{`${formatRelativeDate(session.date, today)}, ${formatTimeOfDay(session.startMinute, uses24HourClock)}`}</AppText>
         <AppText variant="question">{formatSessionTitle(session)}</AppText>
       </View>
+      <CheckInNotice sessionId={session.id} />
       <Card>
         <StatisticsRow statistics={listStatistics(detail)} />
       </Card>

@@ -1,0 +1,1 @@
+export { CheckedInSessionScreen as default } from '@/screens/check-in/checked-in-session-screen';
