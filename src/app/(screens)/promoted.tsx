@@ -1,0 +1,1 @@
+export { PromotedScreen as default } from '@/screens/promotions/promoted-screen';

@@ -1,0 +1,1 @@
+export { AddChildScreen as default } from '@/screens/profiles/add-child-screen';
