@@ -1,6 +1,7 @@
 import type { Database } from '@/db/database';
 import { setLocalValue } from '@/db/local-values';
 import { saveRecord, saveRecords } from '@/db/records';
+import { claimMilestone } from '@/db/repositories/milestones';
 import { ACTIVE_PROFILE_ID, getProfileState, setWeeklyGoal } from '@/db/repositories/profiles';
 import { ADULT_BELTS, type Rank } from '@/domain/belt';
 import { createRange, splitIntoChunks } from '@/domain/collections';
@@ -105,6 +106,8 @@ export function loadDemoLog(
         batch.flatMap((session) => createDemoTags(context, session)),
       );
     }
+    // A demo log's milestones lie in its past.
+    await claimMilestone(transaction, profileId);
     return profileId;
   });
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLogAccess } from '@/hooks/use-log-access';
 import { AccountTasks } from '@/screens/account/account-tasks';
 import { CheckInTask } from '@/screens/check-in/check-in-task';
+import { MilestoneWatcher } from '@/screens/sharing/milestone-watcher';
 import { TimerTasks } from '@/screens/timer/timer-tasks';
 
 import { NotificationRouter } from './notification-router';
@@ -25,6 +26,7 @@ function LogTasks(): ReactNode {
       <NotificationRouter />
       <TimerTasks />
       <CheckInTask />
+      <MilestoneWatcher />
     </>
   );
 }

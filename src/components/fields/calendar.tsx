@@ -1,8 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
 import { setYear } from 'date-fns/setYear';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,12 +12,12 @@ import {
   parseLocalDate,
   toLocalDate,
 } from '@/domain/local-date';
+import { addLocalMonths, getMonthStart } from '@/domain/local-month';
 import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
 
 import { AppText } from '../app-text';
 import { OptionGrid } from '../dialog/option-grid';
-import { ChoiceChip } from '../sheet/choice-chip';
-import { IconButton } from '../sheet/icon-button';
+import { PeriodSwitcher } from '../period-switcher';
 import { Touchable } from '../touchable';
 
 const WEEK_INDEXES = createRange(0, 5);
@@ -32,10 +28,6 @@ export type CalendarProps = {
   maxDate: LocalDate;
   onChange: (date: LocalDate) => void;
 };
-
-function getMonthStart(date: LocalDate): LocalDate {
-  return `${date.slice(0, 7)}-01`;
-}
 
 export function Calendar({ value, maxDate, onChange }: CalendarProps): ReactNode {
   const [monthStart, setMonthStart] = useState(getMonthStart(value));
@@ -78,25 +70,14 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps): ReactNode
 
   return (
     <View style={styles.calendar}>
-      <View style={styles.header}>
-        <IconButton
-          label="Previous month"
-          icon={ChevronLeft}
-          onPress={() => showMonth(addMonths(month, -1))}
-        />
-        <ChoiceChip
-          label={formatDate(monthStart, 'MMMM yyyy')}
-          icon={ChevronDown}
-          onPress={() => setIsChoosingYear(!isChoosingYear)}
-          style={styles.monthChip}
-        />
-        <IconButton
-          label="Next month"
-          icon={ChevronRight}
-          isDisabled={monthStart >= lastMonthStart}
-          onPress={() => showMonth(addMonths(month, 1))}
-        />
-      </View>
+      <PeriodSwitcher
+        label={formatDate(monthStart, 'MMMM yyyy')}
+        unit="month"
+        previous={addLocalMonths(monthStart, -1)}
+        next={monthStart < lastMonthStart ? addLocalMonths(monthStart, 1) : null}
+        onChange={(date) => showMonth(parseLocalDate(date))}
+        onOpenPicker={() => setIsChoosingYear(!isChoosingYear)}
+      />
       {isChoosingYear ? (
         <OptionGrid
           options={createRange(lastYear - SELECTABLE_YEAR_COUNT + 1, lastYear).reverse()}
@@ -126,13 +107,6 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps): ReactNode
 
 const styles = StyleSheet.create({
   calendar: { gap: spacing.lg },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  monthChip: { flexShrink: 1 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: spacing.sm },
   day: {

@@ -7,26 +7,16 @@ import { AppText } from '@/components/app-text';
 import { BeltBar } from '@/components/belt-bar';
 import { Card } from '@/components/sheet/card';
 import { ChipGroup, ChoiceChip } from '@/components/sheet/choice-chip';
-import { useSheetControls } from '@/components/sheet/sheet-navigator';
-import { setLocalValue } from '@/db/local-values';
-import { ACTIVE_PROFILE_ID } from '@/db/repositories/profiles';
 import { formatRank } from '@/domain/format';
 import { useActiveProfile, useProfileState } from '@/hooks/use-profiles';
-import { useWrite } from '@/hooks/use-write';
+import { useSwitchProfile } from '@/screens/profiles/use-switch-profile';
 import { spacing } from '@/theme';
 
 /** The active profile, and a chip for each profile when there are several. */
 export function ProfileCard(): ReactNode {
   const profile = useActiveProfile();
   const { profiles } = useProfileState();
-  const { closeSheet } = useSheetControls();
-  const write = useWrite();
-
-  async function switchProfile(profileId: string): Promise<void> {
-    if (await write((transaction) => setLocalValue(transaction, ACTIVE_PROFILE_ID, profileId))) {
-      closeSheet();
-    }
-  }
+  const switchProfile = useSwitchProfile();
 
   return (
     <Card>

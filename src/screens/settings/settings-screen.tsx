@@ -7,65 +7,29 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
-import { WeeklyGoalField } from '@/components/fields/weekly-goal-field';
 import { RowCard } from '@/components/sheet/card';
 import { ListRow } from '@/components/sheet/list-row';
 import { ProBadge } from '@/components/sheet/pro-badge';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { Sheet } from '@/components/sheet/sheet';
-import { TextField } from '@/components/sheet/text-field';
-import { saveRecord } from '@/db/records';
-import { type ProfileSummary, setWeeklyGoal } from '@/db/repositories/profiles';
 import { formatCount } from '@/domain/format';
-import { nameSchema } from '@/domain/records/fields';
 import { useLastBackupLabel } from '@/hooks/use-last-backup-label';
 import { useProAccess } from '@/hooks/use-pro-access';
 import { useActiveProfile, useProfileLabel, useProfileState } from '@/hooks/use-profiles';
-import { useWrite } from '@/hooks/use-write';
-
-/** Saves each valid name as it is typed. */
-function NameField({ profile }: { profile: ProfileSummary }): ReactNode {
-  const write = useWrite();
-  const [typedName, setTypedName] = useState(profile.name);
-
-  function changeName(name: string): void {
-    setTypedName(name);
-    if (nameSchema.safeParse(name).success) {
-      void write((transaction) => saveRecord(transaction, 'profiles', { ...profile, name }));
-    }
-  }
-
-  return (
-    <TextField
-      label="Name"
-      autoCapitalize="words"
-      autoCorrect={false}
-      value={typedName}
-      error={nameSchema.safeParse(typedName).error?.issues[0]?.message}
-      onChangeText={changeName}
-    />
-  );
-}
+import { ProfileFields } from '@/screens/profiles/profile-fields';
 
 export function SettingsScreen(): ReactNode {
   const profile = useActiveProfile();
   const { profiles } = useProfileState();
   const isPro = useProAccess();
   const lastBackupLabel = useLastBackupLabel();
-  const write = useWrite();
 
   return (
     <Sheet title="Settings" subtitle={useProfileLabel(profile.id)}>
-      <NameField key={profile.id} profile={profile} />
-      <WeeklyGoalField
-        weeklyGoal={profile.weeklyGoal}
-        onChange={(weeklyGoal) =>
-          void write((transaction) => setWeeklyGoal(transaction, profile.id, weeklyGoal))
-        }
-      />
+      <ProfileFields key={profile.id} profile={profile} />
       <RowCard>
         <ListRow
           title="Profiles"
