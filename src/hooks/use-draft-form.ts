@@ -22,7 +22,9 @@ type DraftFormOptions<Values extends FieldValues> = {
   schema: z.ZodType<Values, Values>;
   /** Read on the first render only. A new record's id belongs here, so a retry reuses it. */
   initialValues: Values;
-  save: (transaction: Transaction, values: Values) => Promise<unknown>;
+  /** Runs before `save`, outside the transaction, for values that a server stores. */
+  send?: (values: Values) => Promise<unknown>;
+  save?: (transaction: Transaction, values: Values) => Promise<unknown>;
   onSaved?: (values: Values) => void;
 };
 
@@ -44,6 +46,7 @@ export function useDraftForm<Values extends FieldValues>({
   draftKey,
   schema,
   initialValues,
+  send,
   save,
   onSaved,
 }: DraftFormOptions<Values>): DraftForm<Values> {
@@ -89,7 +92,8 @@ export function useDraftForm<Values extends FieldValues>({
 
   async function commitValues(validValues: Values): Promise<void> {
     try {
-      await drafts.commitDraft(draftKey, (transaction) => save(transaction, validValues));
+      await send?.(validValues);
+      await drafts.commitDraft(draftKey, async (transaction) => save?.(transaction, validValues));
     } catch (error) {
       showSaveError(error);
       rejectSubmit();

@@ -16,15 +16,24 @@ type DateFieldProps = {
   value: LocalDate;
   /** Defaults to today. */
   maxDate?: LocalDate;
+  /** The day offered beside today. Defaults to -1, yesterday. */
+  nearbyDayOffset?: number;
   error?: string;
   onChange: (date: LocalDate) => void;
 };
 
 /** Today, yesterday or the chosen date as chips, and a calendar for any other date. */
-export function DateField({ label, value, maxDate, error, onChange }: DateFieldProps): ReactNode {
+export function DateField({
+  label,
+  value,
+  maxDate,
+  nearbyDayOffset = -1,
+  error,
+  onChange,
+}: DateFieldProps): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const chipDates = [today, value === today ? addLocalDays(today, -1) : value];
+  const chipDates = [today, value === today ? addLocalDays(today, nearbyDayOffset) : value];
 
   function selectDate(date: LocalDate): void {
     setIsOpen(false);

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DateField } from '@/components/fields/date-field';
 import { DurationField } from '@/components/fields/duration-field';
+import { SessionTypeField } from '@/components/fields/session-type-field';
 import { TimeField } from '@/components/fields/time-field';
 import { Button } from '@/components/sheet/button';
 import { RowCard } from '@/components/sheet/card';
@@ -17,10 +18,10 @@ import { TextField } from '@/components/sheet/text-field';
 import type { Transaction } from '@/db/database';
 import { saveSessionForm } from '@/db/repositories/sessions';
 import { createRange } from '@/domain/collections';
-import { FORMAT_LABELS, formatCount, formatEffort, formatTaps, KIND_LABELS } from '@/domain/format';
+import { formatCount, formatEffort, formatTaps } from '@/domain/format';
 import type { LocalDate } from '@/domain/local-date';
 import { sumTaps } from '@/domain/records/round';
-import { MAX_EFFORT, SESSION_FORMATS, SESSION_KINDS } from '@/domain/records/session';
+import { MAX_EFFORT } from '@/domain/records/session';
 import {
   createSessionFormSchema,
   getLatestSessionDate,
@@ -105,24 +106,7 @@ export function SessionForm({
           onChange={(durationMin) => setValues({ durationMin })}
         />
       </RowCard>
-      <View style={styles.segmentRow}>
-        <SegmentedControl
-          label="Kind"
-          options={SESSION_KINDS}
-          value={values.kind}
-          formatOption={(kind) => KIND_LABELS[kind]}
-          onChange={(kind) => setValues({ kind })}
-          style={styles.segments}
-        />
-        <SegmentedControl
-          label="Format"
-          options={SESSION_FORMATS}
-          value={values.format}
-          formatOption={(format) => FORMAT_LABELS[format]}
-          onChange={(format) => setValues({ format })}
-          style={styles.segments}
-        />
-      </View>
+      <SessionTypeField value={values} onChange={setValues} />
       <SectionLabel title="Effort" value={formatEffort(values.effort)} />
       <SegmentedControl
         label="Effort"
@@ -153,8 +137,6 @@ export function SessionForm({
 }
 
 const styles = StyleSheet.create({
-  segmentRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  segments: { flexGrow: 1 },
   notes: { minHeight: sizes.touchTarget },
   roundsSwitch: {
     gap: spacing.sm,
