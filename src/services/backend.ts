@@ -55,8 +55,8 @@ export type AccountApi = {
 export type ClubClassApi = {
   /** Needs no sign-in. Returns null for an unknown or deleted code, and rejects after 5 s. */
   getClass: (code: string) => Promise<ClubClass | null>;
-  /** Returns the instructor's classes, latest `startsAt` first. */
-  listClasses: (ownerUid: string) => Promise<ClubClass[]>;
+  /** Returns up to `maxCount` of the instructor's classes, latest `startsAt` first. */
+  listClasses: (ownerUid: string, maxCount: number) => Promise<ClubClass[]>;
   /** Publishes a class under a code that has never been used. */
   createClass: (ownerUid: string, details: ClubClassDetails) => Promise<ClubClass>;
   updateClass: (clubClass: ClubClass) => Promise<void>;

@@ -4,6 +4,7 @@ import {
   type DocumentData,
   type Firestore,
   getDocsFromServer,
+  limit,
   orderBy,
   query,
   runTransaction,
@@ -47,10 +48,15 @@ export function createClubClassApi(firestore: Firestore): ClubClassApi {
       }
       return parseClass(code, await readDocument(doc(classes, code), LOOKUP_TIMEOUT_MS));
     },
-    async listClasses(ownerUid) {
+    async listClasses(ownerUid, maxCount) {
       const snapshot = await awaitRequest(
         getDocsFromServer(
-          query(classes, where('ownerUid', '==', ownerUid), orderBy('startsAt', 'desc')),
+          query(
+            classes,
+            where('ownerUid', '==', ownerUid),
+            orderBy('startsAt', 'desc'),
+            limit(maxCount),
+          ),
         ),
       );
       return snapshot.docs.flatMap((document) => parseClass(document.id, document.data()) ?? []);

@@ -74,7 +74,7 @@ describe('classes', () => {
     const { classes, published } = await publishClass();
     const laterDetails = { ...details, startsAt: details.startsAt + 1 };
     const later = await classes.createClass(published.ownerUid, laterDetails);
-    expect(await classes.listClasses(published.ownerUid)).toEqual([later, published]);
+    expect(await classes.listClasses(published.ownerUid, 50)).toEqual([later, published]);
   });
 
   it('updates a class', async () => {
