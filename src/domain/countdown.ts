@@ -9,3 +9,7 @@ export function formatCountdown(remainingMs: number): string {
   const seconds = Math.ceil(remainingMs / MS_PER_SECOND);
   return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${padTwoDigits(seconds % SECONDS_PER_MINUTE)}`;
 }
+
+export function toWholeMinutes(durationMs: number): number {
+  return Math.round(durationMs / MS_PER_MINUTE);
+}

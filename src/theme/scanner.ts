@@ -3,7 +3,8 @@ export const scannerSizes = {
   cornerLength: 44,
   cornerStroke: 5,
   /** The side of the QR code on My card, with its quiet zone. */
-  cardCode: 264,
+  cardCode: 280,
+  cardMaxWidth: 328,
 } as const;
 
 /** Scanners read black on white most reliably. */

@@ -1,3 +1,4 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +8,13 @@ import { BeltField } from '@/components/fields/belt-picker';
 import { RowCard } from '@/components/sheet/card';
 import { ChipGroup, ChoiceChip } from '@/components/sheet/choice-chip';
 import { Stepper } from '@/components/sheet/stepper';
-import { getRecord } from '@/db/records';
 import { listRecentPartners } from '@/db/repositories/rounds';
 import { MAX_TAP_COUNT, type Partner, type RoundResult } from '@/domain/records/round';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { CardScanner } from '@/screens/partners/card-scanner';
+import { PartnerPickerDialog } from '@/screens/partners/partner-picker-dialog';
+import { usePartner } from '@/screens/partners/use-partners';
 import { spacing } from '@/theme';
-
-import { PartnerPickerDialog } from './partner-picker-dialog';
 
 const RECENT_PARTNER_COUNT = 6;
 
@@ -61,13 +62,12 @@ type RoundFieldsProps = {
 export function RoundFields({ profileId, input, onChange }: RoundFieldsProps): ReactNode {
   const { partnerId } = input;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isScanning, setIsScanning] = useState(false);
   const recentPartners =
     useDatabaseQuery(['recentPartners', profileId], (reader) =>
       listRecentPartners(reader, profileId, RECENT_PARTNER_COUNT),
     ) ?? [];
-  const selectedPartner = useDatabaseQuery(['partner', partnerId], async (reader) =>
-    partnerId ? getRecord(reader, 'partners', partnerId) : null,
-  );
+  const selectedPartner = usePartner(partnerId);
   const isSelectionRecent = recentPartners.some(({ id }) => id === partnerId);
   const chipPartners =
     selectedPartner && !isSelectionRecent ? [selectedPartner, ...recentPartners] : recentPartners;
@@ -90,7 +90,15 @@ export function RoundFields({ profileId, input, onChange }: RoundFieldsProps): R
             />
           ))}
           <ChoiceChip label="Find or add" icon={Search} onPress={() => setIsPickerOpen(true)} />
+          <ChoiceChip label="Scan card" icon={ScanLine} onPress={() => setIsScanning(true)} />
         </ChipGroup>
+        {isScanning && (
+          <CardScanner
+            onPick={pickPartner}
+            onEnterName={() => setIsPickerOpen(true)}
+            onClose={() => setIsScanning(false)}
+          />
+        )}
         {isPickerOpen && (
           <PartnerPickerDialog onPick={pickPartner} onClose={() => setIsPickerOpen(false)} />
         )}
@@ -98,6 +106,7 @@ export function RoundFields({ profileId, input, onChange }: RoundFieldsProps): R
       {partnerId !== null && (
         <BeltField
           belt={input.partnerBelt}
+          stripes={selectedPartner?.belt === input.partnerBelt ? selectedPartner.stripes : 0}
           onChange={(partnerBelt) => onChange({ ...input, partnerBelt })}
         />
       )}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BeltBar } from '@/components/belt-bar';
@@ -13,31 +13,83 @@ import { Notice } from '@/components/sheet/notice';
 import { CardSlice, SheetList } from '@/components/sheet/sheet-list';
 import { SearchField } from '@/components/sheet/text-field';
 import { saveRecord } from '@/db/records';
-import { listPartners } from '@/db/repositories/rounds';
 import type { Belt } from '@/domain/belt';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import type { Partner } from '@/domain/records/round';
 import { searchItems } from '@/domain/search';
 import { describeWriteError } from '@/domain/user-error';
 import { useDatabase, useServices } from '@/hooks/app-context';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile } from '@/hooks/use-profiles';
 import { spacing } from '@/theme';
 
+import { usePartners } from './use-partners';
+
 type PartnerPickerDialogProps = { onPick: (partner: Partner) => void; onClose: () => void };
+
+type PartnerSearchDialogProps = PartnerPickerDialogProps & {
+  title: string;
+  query: string;
+  onChangeQuery: (query: string) => void;
+  excludedId?: string;
+};
+
+/** Finds a partner by name. `children` appear between the search field and the list. */
+export function PartnerSearchDialog({
+  title,
+  query,
+  onChangeQuery,
+  excludedId,
+  onPick,
+  onClose,
+  children,
+}: PropsWithChildren<PartnerSearchDialogProps>): ReactNode {
+  const partners = usePartners()?.filter(({ id }) => id !== excludedId);
+  const matches = searchItems(partners ?? [], query, (partner) => [partner.name]);
+  return (
+    <Dialog title={title} onClose={onClose} isScrollable={false}>
+      <View style={styles.header}>
+        <SearchField
+          label="Partner’s name"
+          autoFocus
+          autoCapitalize="words"
+          maxLength={MAX_NAME_LENGTH}
+          value={query}
+          onChangeText={onChangeQuery}
+        />
+        {children}
+      </View>
+      {partners && matches.length === 0 && !children ? (
+        <EmptyState icon={Users} title="No partners found" />
+      ) : (
+        <SheetList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
+              <ListRow
+                title={item.name}
+                trailing={<BeltBar belt={item.belt} stripes={item.stripes} size="small" />}
+                hasChevron={false}
+                onPress={() => onPick(item)}
+              />
+            </CardSlice>
+          )}
+        />
+      )}
+    </Dialog>
+  );
+}
 
 /** Finds a partner by name, or adds one with that name after asking for their belt. */
 export function PartnerPickerDialog({ onPick, onClose }: PartnerPickerDialogProps): ReactNode {
   const database = useDatabase();
   const { isChild } = useActiveProfile();
-  const partners = useDatabaseQuery(['partners'], listPartners);
   const [newPartnerId] = useState(useServices().createId);
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const [error, setError] = useState<string | null>(null);
 
   const name = query.trim();
-  const matches = searchItems(partners ?? [], query, (partner) => [partner.name]);
 
   function addPartner(belt: Belt): void {
     const partner = { id: newPartnerId, name, belt, stripes: 0, scannedCode: null };
@@ -57,43 +109,20 @@ export function PartnerPickerDialog({ onPick, onClose }: PartnerPickerDialogProp
       </Dialog>
     );
   }
-
   return (
-    <Dialog title="Partner" onClose={onClose} isScrollable={false}>
-      <View style={styles.header}>
-        <SearchField
-          label="Partner’s name"
-          autoFocus
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
-          value={query}
-          onChangeText={setQuery}
-        />
-        {name !== '' && (
-          <RowCard>
-            <ListRow title={`Add “${name}”`} icon={Plus} onPress={() => setIsAdding(true)} />
-          </RowCard>
-        )}
-      </View>
-      {partners?.length === 0 && name === '' ? (
-        <EmptyState icon={Users} title="No partners yet" />
-      ) : (
-        <SheetList
-          data={matches}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
-              <ListRow
-                title={item.name}
-                trailing={<BeltBar belt={item.belt} stripes={item.stripes} size="small" />}
-                hasChevron={false}
-                onPress={() => onPick(item)}
-              />
-            </CardSlice>
-          )}
-        />
+    <PartnerSearchDialog
+      title="Partner"
+      query={query}
+      onChangeQuery={setQuery}
+      onPick={onPick}
+      onClose={onClose}
+    >
+      {name !== '' && (
+        <RowCard>
+          <ListRow title={`Add “${name}”`} icon={Plus} onPress={() => setIsAdding(true)} />
+        </RowCard>
       )}
-    </Dialog>
+    </PartnerSearchDialog>
   );
 }
 

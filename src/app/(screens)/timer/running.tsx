@@ -1,0 +1,1 @@
+export { RunningTimerScreen as default } from '@/screens/timer/running-timer-screen';

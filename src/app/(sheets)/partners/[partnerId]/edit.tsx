@@ -1,0 +1,1 @@
+export { EditPartnerScreen as default } from '@/screens/partners/partner-form-screen';

@@ -1,0 +1,1 @@
+export { NewPartnerScreen as default } from '@/screens/partners/partner-form-screen';

@@ -1,0 +1,1 @@
+export { TimerLogScreen as default } from '@/screens/timer/timer-log-screen';

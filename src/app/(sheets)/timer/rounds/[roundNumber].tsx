@@ -1,0 +1,1 @@
+export { TimerRoundScreen as default } from '@/screens/timer/timer-round-screen';

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Notice } from '@/components/sheet/notice';
+import { hasExactAlarmSetting, openExactAlarmSetting } from '@/services/notifications';
+import type { PermissionState } from '@/services/system-permission';
+
+/** Says what a locked phone will miss, and links to the setting that fixes it. */
+export function LockedPhoneNotice({ permission }: { permission?: PermissionState }): ReactNode {
+  if (permission === 'denied') {
+    return (
+      <Notice
+        message="Notifications are off, so the timer beeps only while Matside is on screen."
+        action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
+      />
+    );
+  }
+  if (permission === 'unsupported') {
+    return <Notice message="The timer beeps only while Matside is on screen." />;
+  }
+  // expo-notifications cannot report whether exact alarms are allowed.
+  if (permission !== undefined && hasExactAlarmSetting()) {
+    return (
+      <Notice
+        message="A locked phone beeps on time only with “Alarms and reminders” allowed."
+        action={{ label: 'Check', onPress: () => void openExactAlarmSetting() }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,122 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DisplayClock } from '@/components/panel/display-clock';
+import { DisplayText } from '@/components/panel/display-text';
+import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
+import { useIsCompactPanel } from '@/components/panel/use-panel-sizes';
+import { createRange } from '@/domain/collections';
+import { toWholeMinutes } from '@/domain/countdown';
+import { formatTaps } from '@/domain/format';
+import { sumTaps } from '@/domain/records/round';
+import type { Timer } from '@/domain/timer';
+import type { Phase } from '@/domain/timer-plan';
+import { PHASE_LABELS } from '@/domain/timer-signals';
+import { type ColorName, colors, radii, spacing } from '@/theme';
+import { timerSizes } from '@/theme/timer';
+
+import { useEndTime } from './use-end-time';
+import { useTimerState } from './use-timer';
+
+const SEGMENTS = createRange(1, 20);
+
+function SegmentBar({ litShare, color }: { litShare: number; color: ColorName }): ReactNode {
+  const litCount = Math.ceil(litShare * SEGMENTS.length);
+  const height = useIsCompactPanel() ? timerSizes.compactSegmentHeight : timerSizes.segmentHeight;
+  return (
+    <View aria-hidden style={[styles.segments, { height }]}>
+      {SEGMENTS.map((segment) => (
+        <View
+          key={segment}
+          style={[styles.segment, segment <= litCount && { backgroundColor: colors[color] }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+function formatNextPhase(phase: Phase | undefined): string {
+  if (!phase) {
+    return 'Then log';
+  }
+  return `Next ${phase.kind === 'round' ? `round ${phase.roundNumber}` : PHASE_LABELS[phase.kind]}`;
+}
+
+function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): ReactNode {
+  const state = useTimerState(timer, 'second');
+  const { phases, phaseIndex, remainingMs, elapsedMs, totalMs } = state;
+  const endTime = useEndTime(totalMs - elapsedMs);
+  const phase = phases[phaseIndex];
+  if (!phase) {
+    return null;
+  }
+
+  const isPaused = state.status === 'paused';
+  // A rest lights the whole face, so it differs from a round by more than its colour.
+  const isLit = phase.kind === 'rest' && !isPaused;
+  const barColor = isPaused ? 'displaySecondary' : isLit ? 'success' : 'displayActive';
+  const textColor = isLit ? 'display' : barColor;
+  const label = PHASE_LABELS[phase.kind];
+
+  return (
+    <View style={styles.countdown}>
+      <View style={styles.row}>
+        <DisplayText>{isPaused ? label : `Ends ${endTime}`}</DisplayText>
+        <DisplayText color="displaySecondary" style={styles.shrinkable}>
+          {formatNextPhase(phases[phaseIndex + 1])}
+        </DisplayText>
+      </View>
+      <View style={[styles.face, isLit && styles.litFace]}>
+        <DisplayText size="large" color={isPaused ? 'displayActive' : textColor} aria-live="polite">
+          {isPaused ? 'Paused' : label}
+        </DisplayText>
+        <DisplayClock remainingMs={remainingMs} color={textColor} style={styles.clock} />
+      </View>
+      <SegmentBar litShare={remainingMs / phase.durationMs} color={barColor} />
+      {hasTotals && (
+        <View style={styles.row}>
+          <DisplayText color="displaySecondary">{`Total ${toWholeMinutes(totalMs)} min`}</DisplayText>
+          {timer.rounds.length > 0 && (
+            <DisplayText color="displaySecondary">
+              {`Taps ${formatTaps(sumTaps(timer.rounds.map(({ result }) => result)))}`}
+            </DisplayText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** `children` is a `DisplayBanner`, which takes the place of the totals. */
+export function TimerDisplay({ timer, children }: PropsWithChildren<{ timer: Timer }>): ReactNode {
+  return (
+    <DotMatrixDisplay>
+      <Countdown timer={timer} hasTotals={!children} />
+      {children}
+    </DotMatrixDisplay>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flex: 1, gap: spacing.md, padding: spacing.md, paddingVertical: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radii.field,
+  },
+  litFace: { backgroundColor: colors.success },
+  clock: { flex: 1, width: '100%', maxHeight: timerSizes.clockMaxHeight },
+  segments: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  segment: { flex: 1, borderRadius: radii.mark, backgroundColor: colors.displayInactive },
+});

@@ -1,0 +1,8 @@
+export const timerSizes = {
+  segmentHeight: 26,
+  compactSegmentHeight: 14,
+  timelineHeight: 22,
+  sheetClockHeight: 56,
+  /** The tallest that the countdown grows. */
+  clockMaxHeight: 150,
+} as const;
