@@ -167,11 +167,12 @@ export function connectFakeBackend(server: FakeServer, signedInAccount?: Account
     },
     classes: {
       getClass: (code) => send('getClass', () => server.classes.get(code) ?? null),
-      listClasses: (uid) =>
+      listClasses: (uid, maxCount) =>
         send('listClasses', () =>
           [...server.classes.values()]
             .filter(({ ownerUid }) => ownerUid === uid)
-            .sort((first, second) => second.startsAt - first.startsAt),
+            .sort((first, second) => second.startsAt - first.startsAt)
+            .slice(0, maxCount),
         ),
       createClass: (ownerUid, details) =>
         send('createClass', () => {
