@@ -16,7 +16,8 @@ import { createTestAccount } from '../../dev/emulators/admin';
 async function logSession(page: Page): Promise<void> {
   await press(page, 'Log');
   await press(page, 'Save');
-  await page.getByLabel(/^1 session and/).waitFor();
+  await getControl(page, 'Log').waitFor();
+  await page.waitForURL('/');
 }
 
 async function openSession(page: Page): Promise<void> {

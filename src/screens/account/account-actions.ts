@@ -5,6 +5,7 @@ import type { Database } from '@/db/database';
 import { useDatabase, useDraftStore } from '@/hooks/app-context';
 import { useBackendLoader } from '@/hooks/use-account';
 import type { Backend } from '@/services/backend';
+import { deleteMediaFile, listMediaKeys } from '@/services/media-files';
 import { eraseDevice } from '@/sync/local-log';
 
 /** Signs in with a custom token. `AccountTasks` then starts to sync. */
@@ -35,6 +36,7 @@ export function useAccountExit(): UseMutationResult<void, Error, AccountExit> {
       if (exit === 'sign-out-and-erase') {
         await drafts.discardAllDrafts();
         await database.write(eraseDevice);
+        await Promise.all((await listMediaKeys()).map(deleteMediaFile));
       } else {
         await database.write((transaction) => setAccount(transaction, null));
       }

@@ -27,7 +27,8 @@ export function BrowserSignOutDialog({
   return (
     <Dialog title="Sign out" onClose={onClose}>
       <AppText isCentered>
-        This browser holds a copy of your log. Remove it if other people use this computer.
+        This browser holds a copy of your log, with any photos and clips added here. Remove it if
+        other people use this computer.
       </AppText>
       {unsyncedCount > 0 && (
         <Notice
