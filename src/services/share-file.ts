@@ -7,16 +7,18 @@ import { writeFile } from './file-access';
 
 export type SharedFileOptions = { fileName: string; mimeType: string };
 
-/**
- * Returns a path in an emptied cache directory. A shared file stays until the next share, because
- * on Android the receiving app can read it after `shareAsync` has resolved.
- */
+/** On Android the receiving app can still be reading a file after `shareAsync` has resolved. */
+const SHARED_FILE_LIFETIME_MS = 60 * 60_000;
+
+/** Returns a path in the cache, and removes the files of earlier shares that have expired. */
 function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) {
-    directory.delete();
+  directory.create({ idempotent: true });
+  for (const entry of directory.list()) {
+    if (Date.now() - (entry.info().modificationTime ?? 0) > SHARED_FILE_LIFETIME_MS) {
+      entry.delete();
+    }
   }
-  directory.create();
   return new File(directory, fileName);
 }
 
@@ -26,7 +28,7 @@ export async function shareFile(
   { fileName, mimeType }: SharedFileOptions,
 ): Promise<void> {
   const file = prepareSharedFile(fileName);
-  await new File(uri).copy(file);
+  await new File(uri).copy(file, { overwrite: true });
   await shareAsync(file.uri, { mimeType });
 }
 
