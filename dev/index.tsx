@@ -6,12 +6,14 @@ import type { ReactNode } from 'react';
 import { AppRoot } from '@/shell/app-root';
 
 import { DevMenu } from './menu/dev-menu';
-import { devServices } from './services';
+import { devServices, fakeMediaStore } from './services';
+import { FakeMediaPurge } from './stand-ins/fake-media-purge';
 
 function DevApp(): ReactNode {
   return (
     <AppRoot services={devServices}>
       <DevMenu />
+      <FakeMediaPurge store={fakeMediaStore} />
     </AppRoot>
   );
 }

@@ -5,8 +5,11 @@ import { Platform } from 'react-native';
 import { DEVICE_SERVICES } from '@/services/device-services';
 import type { Services } from '@/services/services';
 
+import { createDemoWorkouts } from './demo/workouts';
 import { createEmulatorConfig } from './emulators/config';
 import { createFakeBilling } from './stand-ins/fake-billing';
+import { createFakeHealthStore } from './stand-ins/fake-health-store';
+import { createFakeMediaStore } from './stand-ins/fake-media-store';
 
 const WEB_APP_KEY = 'isSubscriptionRequired';
 
@@ -16,11 +19,14 @@ const isWeb = Platform.OS === 'web';
 const emulatorHost = isWeb ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
 
 export const fakeBilling = createFakeBilling({ storage: isWeb ? localStorage : Storage });
+export const fakeMediaStore = createFakeMediaStore();
+export const fakeHealthStore = createFakeHealthStore({ workouts: createDemoWorkouts(Date.now()) });
 
 export const devServices: Services = {
   ...DEVICE_SERVICES,
   billing: fakeBilling,
-  mediaStore: null,
+  mediaStore: fakeMediaStore,
+  healthStore: DEVICE_SERVICES.healthStore ?? fakeHealthStore,
   isSubscriptionRequired: isWeb && localStorage.getItem(WEB_APP_KEY) === 'true',
   backendConfig: createEmulatorConfig(emulatorHost),
 };

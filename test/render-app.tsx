@@ -42,6 +42,7 @@ export async function renderApp(
     openConnection: async () => connection,
     billing: BILLING_WITHOUT_STORE,
     mediaStore: null,
+    healthStore: null,
     backendConfig: null,
     isSubscriptionRequired: false,
     ...overrides,

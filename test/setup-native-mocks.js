@@ -45,3 +45,5 @@ beforeEach(() => {
   require('./fake-camera').fakeCamera.reset();
   require('./fake-notifications').fakeNotifications.reset();
 });
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));

@@ -8,7 +8,7 @@ import { saveRecords } from '@/db/records';
 import type { RecordOf, RecordType } from '@/domain/records/record-types';
 
 import { type DemoLogSize, loadDemoLog } from '../demo/demo-log';
-import { fakeBilling } from '../services';
+import { fakeBilling, fakeHealthStore, fakeMediaStore } from '../services';
 import { signInToEmulators } from './account-sections';
 
 /** What browser tests call as `window.devControls` to prepare data. */
@@ -19,6 +19,8 @@ export type DevControls = {
   /** Sets the fake store's expiry, and resolves once the app has stored the entitlement. */
   setProExpiry: (expiresAt: number) => Promise<void>;
   billing: typeof fakeBilling;
+  healthStore: typeof fakeHealthStore;
+  mediaStore: typeof fakeMediaStore;
   signIn: (uid: string) => Promise<void>;
   navigate: (path: string) => void;
   /** Makes `useWindowDimensions` report `fontScale` until the next resize. */
@@ -40,6 +42,8 @@ export function createDevControls(database: Database): DevControls {
       await database.write((transaction) => setLocalValue(transaction, ENTITLEMENT, entitlement));
     },
     billing: fakeBilling,
+    healthStore: fakeHealthStore,
+    mediaStore: fakeMediaStore,
     signIn: (uid) => signInToEmulators(database, uid),
     navigate: (path) => router.navigate(path),
     setFontScale(fontScale) {

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useLogAccess } from '@/hooks/use-log-access';
 import { AccountTasks } from '@/screens/account/account-tasks';
 import { CheckInTask } from '@/screens/check-in/check-in-task';
+import { HealthTask } from '@/screens/health/health-task';
+import { MediaTasks } from '@/screens/media/media-tasks';
 import { MilestoneWatcher } from '@/screens/sharing/milestone-watcher';
 import { TimerTasks } from '@/screens/timer/timer-tasks';
 
@@ -27,6 +29,8 @@ function LogTasks(): ReactNode {
       <TimerTasks />
       <CheckInTask />
       <MilestoneWatcher />
+      <HealthTask />
+      <MediaTasks />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useBackendLoader } from '@/hooks/use-account';
 import type { Backend } from '@/services/backend';
 import { deleteMediaFile, listMediaKeys } from '@/services/media-files';
 import { eraseDevice } from '@/sync/local-log';
+import { eraseLocalMedia } from '@/sync/media-sync';
 
 /** Signs in with a custom token. `AccountTasks` then starts to sync. */
 export async function signInWithToken(
@@ -36,6 +37,7 @@ export function useAccountExit(): UseMutationResult<void, Error, AccountExit> {
       if (exit === 'sign-out-and-erase') {
         await drafts.discardAllDrafts();
         await database.write(eraseDevice);
+        await eraseLocalMedia();
         await Promise.all((await listMediaKeys()).map(deleteMediaFile));
       } else {
         await database.write((transaction) => setAccount(transaction, null));
