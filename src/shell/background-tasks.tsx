@@ -4,7 +4,9 @@ import { useLogAccess } from '@/hooks/use-log-access';
 import { AccountTasks } from '@/screens/account/account-tasks';
 import { CheckInTask } from '@/screens/check-in/check-in-task';
 import { HealthTask } from '@/screens/health/health-task';
+import { InjuryReminderTask } from '@/screens/injuries/injury-reminder-task';
 import { MediaTasks } from '@/screens/media/media-tasks';
+import { ScoreboardTasks } from '@/screens/scoreboard/scoreboard-tasks';
 import { MilestoneWatcher } from '@/screens/sharing/milestone-watcher';
 import { TimerTasks } from '@/screens/timer/timer-tasks';
 
@@ -31,6 +33,8 @@ function LogTasks(): ReactNode {
       <MilestoneWatcher />
       <HealthTask />
       <MediaTasks />
+      <InjuryReminderTask />
+      <ScoreboardTasks />
     </>
   );
 }
