@@ -24,6 +24,7 @@ import { useActiveProfile, useProfileState } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
 import { CheckInBanner } from '@/screens/check-in/check-in-notices';
 import { usePendingCheckIns } from '@/screens/check-in/use-pending-check-ins';
+import { WorkoutBanner } from '@/screens/health/workout-banner';
 import { TimerBanner } from '@/screens/timer/timer-banner';
 import { spacing } from '@/theme';
 
@@ -97,7 +98,9 @@ export function HomeScreen(): ReactNode {
               {pendingCheckIn ? (
                 <CheckInBanner checkIn={pendingCheckIn} />
               ) : (
-                <LastSessionBanner session={summary.lastSession} today={today} />
+                <WorkoutBanner>
+                  <LastSessionBanner session={summary.lastSession} today={today} />
+                </WorkoutBanner>
               )}
             </TimerBanner>
           </>
