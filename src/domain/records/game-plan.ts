@@ -9,6 +9,8 @@ import {
   titleSchema,
 } from './fields';
 
+const POSITION_ROLES = ['top', 'bottom', 'attacking', 'defending'] as const;
+
 export const MAX_NODE_COUNT = 300;
 export const MAX_EDGE_COUNT = 1000;
 
@@ -16,15 +18,22 @@ const nodeSchema = z.object({
   id: idSchema,
   label: nameSchema,
   techniqueKey: techniqueKeySchema.nullable(),
+  /** For a step that is a glossary position and not a technique. */
+  position: z
+    .object({ key: techniqueKeySchema, role: z.enum(POSITION_ROLES).optional() })
+    .optional(),
+  /** The node's top-left corner, in points at a scale of 1. */
   x: z.number(),
   y: z.number(),
 });
 export type GamePlanNode = z.infer<typeof nodeSchema>;
 
+export const edgeLabelSchema = createTextSchema(MAX_NAME_LENGTH).trim();
+
 const edgeSchema = z.object({
   from: idSchema,
   to: idSchema,
-  label: createTextSchema(MAX_NAME_LENGTH).nullable(),
+  label: edgeLabelSchema.nullable(),
 });
 export type GamePlanEdge = z.infer<typeof edgeSchema>;
 

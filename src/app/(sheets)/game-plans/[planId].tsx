@@ -1,0 +1,1 @@
+export { GamePlanScreen as default } from '@/screens/game-plans/game-plan-screen';

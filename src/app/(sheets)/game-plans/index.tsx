@@ -1,0 +1,1 @@
+export { GamePlansScreen as default } from '@/screens/game-plans/game-plans-screen';

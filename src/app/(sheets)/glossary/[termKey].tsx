@@ -1,0 +1,1 @@
+export { GlossaryTermScreen as default } from '@/screens/techniques/glossary-term-screen';

@@ -1,0 +1,8 @@
+export const flowchartSizes = {
+  arrowWidth: 2,
+  gridPitch: 24,
+  labelWidth: 116,
+  labelHeight: 44,
+  nodeDrawingWidth: 104,
+  dialogDrawingWidth: 220,
+} as const;
