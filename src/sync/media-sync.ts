@@ -64,7 +64,7 @@ export async function deleteUnusedMedia(
   await processEach(expiredStates, async ({ key, uploadedUid }) => {
     await deleteMediaFile(key);
     await remote?.store.delete(getRemoteKey(remote.uid, key));
-    if (uploadedUid === null || uploadedUid === remote?.uid) {
+    if (remote || uploadedUid === null) {
       await database.write((transaction) => deleteMediaState(transaction, key), { isSilent: true });
     }
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getVideoHost, MAX_VIDEO_URL_LENGTH, parseVideoUrl } from '../video-url';
 import {
   createTextSchema,
   idSchema,
@@ -20,8 +21,26 @@ export const videoLinkSchema = z.object({
   kind: z.enum(VIDEO_KINDS),
   title: createTextSchema(MAX_TITLE_LENGTH),
   /** Empty for a clip. */
-  url: z.string().max(2000),
+  url: z.string().max(MAX_VIDEO_URL_LENGTH),
   mediaKey: mediaKeySchema.nullable(),
   createdAt: timestampSchema,
 });
 export type VideoLink = z.infer<typeof videoLinkSchema>;
+
+function describeInvalidUrl(text: string): string {
+  if (text.trim() === '') {
+    return 'Paste a YouTube or Vimeo link.';
+  }
+  return getVideoHost(text)
+    ? 'This link is not to a single video. Open the video and copy its link.'
+    : 'Only YouTube and Vimeo links can be added.';
+}
+
+/** The form for a new link, and for the name or address of a stored video. */
+export const videoFormSchema = videoLinkSchema
+  .extend({ url: z.string() })
+  .superRefine(({ kind, url }, context) => {
+    if (kind === 'link' && !parseVideoUrl(url)) {
+      context.addIssue({ code: 'custom', path: ['url'], message: describeInvalidUrl(url) });
+    }
+  });

@@ -1,0 +1,1 @@
+export { LogWorkoutScreen as default } from '@/screens/health/log-workout-screen';
