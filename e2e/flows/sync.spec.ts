@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createTestAccount } from '../../dev/emulators/admin';
 import { signInDirectly, signInWithCode, waitForSyncStatus } from '../support/account';
 import {
   blockExternalRequests,
@@ -11,7 +12,6 @@ import {
   press,
   test,
 } from '../support/app';
-import { createTestAccount } from '../../dev/emulators/admin';
 
 async function logSession(page: Page): Promise<void> {
   await press(page, 'Log');

@@ -14,9 +14,14 @@ import {
   type SyncDevice,
   syncDevices,
 } from '@test/sync-devices';
-import { addProfile, addSession } from '@test/test-database';
+import { addProfile, addSession, createTestDatabase } from '@test/test-database';
 
-import { answerSameName, mergeLogIntoAccount, replaceLogWithAccount } from './local-log';
+import {
+  answerSameName,
+  eraseDevice,
+  mergeLogIntoAccount,
+  replaceLogWithAccount,
+} from './local-log';
 
 let server: ReturnType<typeof createProServer>;
 let phone: SyncDevice<FakeConnection>;
@@ -126,6 +131,13 @@ describe('a second device', () => {
       expect(await listRecords(phone.database, 'profiles')).toHaveLength(3);
     });
   });
+});
+
+it('leaves no record, account or entitlement on an erased device', async () => {
+  await phone.database.write(eraseDevice);
+  const emptyDevice = await createTestDatabase();
+  expect(await dumpLog(phone.database)).toEqual(await dumpLog(emptyDevice.database));
+  expect(await phone.connection.query('select * from localValues', [])).toEqual([]);
 });
 
 describe('signing in to another account', () => {

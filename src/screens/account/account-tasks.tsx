@@ -1,7 +1,9 @@
 import { addNetworkStateListener } from 'expo-network';
+import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useSnackbar } from '@/components/snackbar';
 import { getStoreEntitlement, saveStoreEntitlement } from '@/db/account';
 import type { Account } from '@/domain/account';
 import type { Entitlement } from '@/domain/entitlement';
@@ -9,6 +11,7 @@ import { useDatabase, useServices } from '@/hooks/app-context';
 import { useAccount } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSyncRunner } from '@/hooks/use-sync';
+import type { SyncStatus } from '@/sync/sync-status';
 
 function addForegroundListener(listener: () => void): { remove: () => void } {
   return AppState.addEventListener('change', (state) => state === 'active' && listener());
@@ -55,9 +58,34 @@ function SyncTask({ uid, email }: Account): ReactNode {
   return null;
 }
 
+const ATTENTION_MESSAGES: Partial<Record<SyncStatus['phase'], string>> = {
+  'other-account': 'Sync is waiting for your choice',
+  'same-name': 'Sync is waiting for your choice',
+  'signed-out': 'You were signed out, so sync is off',
+};
+
+/** Points to the account sheet when sync stops for a reason that only the user can resolve. */
+function useAttentionSnackbar(): void {
+  const runner = useSyncRunner();
+  const pathname = usePathname();
+  const showSnackbar = useSnackbar();
+  useEffect(
+    () =>
+      runner.subscribe(() => {
+        const message = ATTENTION_MESSAGES[runner.getStatus().phase];
+        if (message && pathname !== '/account') {
+          const action = { label: 'Open', onPress: () => router.navigate('/account') };
+          showSnackbar({ message, action });
+        }
+      }),
+    [runner, pathname, showSnackbar],
+  );
+}
+
 /** Keeps the entitlement current, and syncs while an account is signed in. */
 export function AccountTasks(): ReactNode {
   useStoreEntitlementUpdates();
+  useAttentionSnackbar();
   const account = useAccount();
   return account && <SyncTask {...account} />;
 }

@@ -123,6 +123,12 @@ describe('a signed-in device', () => {
     expect(await screen.findByLabelText(/^Cloud sync: Synced/)).toBeOnTheScreen();
   });
 
+  it('says so on Home when the sign-in has ended', async () => {
+    server.deletedUids.add(ALEX.uid);
+    await launchApp('/');
+    expect(await screen.findByText('You were signed out, so sync is off')).toBeOnTheScreen();
+  });
+
   it('keeps the log after signing out', async () => {
     await launchApp('/account');
     await press('Sign out');

@@ -20,6 +20,7 @@ import {
 import { useDatabase, useServices } from '@/hooks/app-context';
 import { useBackendLoader } from '@/hooks/use-account';
 import { useProfileState } from '@/hooks/use-profiles';
+import { isBackendFailure } from '@/services/backend';
 import { playHaptic } from '@/services/haptics';
 import { displayFontSizes, fontFamilies, spacing } from '@/theme';
 
@@ -115,6 +116,9 @@ function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): ReactNod
   function changeCode(text: string): void {
     const code = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     field.onChange(code);
+    if (signIn.isError) {
+      signIn.reset();
+    }
     // A key past the last digit leaves the code as it was, and must not use up an attempt.
     if (code.length === SIGN_IN_CODE_LENGTH && code !== field.value) {
       void submit();
@@ -128,10 +132,12 @@ function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): ReactNod
   }
 
   const error = signIn.error ?? codeRequest.error;
+  const errorMessage = error ? describeAccountError(error) : undefined;
+  const isCodeWrong = isBackendFailure(error, 'wrong-code');
   return (
     <Sheet
       title="Sign in"
-      error={error && describeAccountError(error)}
+      error={isCodeWrong ? null : errorMessage}
       footer={
         <Button label="Sign in" isWide isBusy={signIn.isPending} onPress={() => void submit()} />
       }
@@ -149,7 +155,7 @@ function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): ReactNod
         autoComplete="one-time-code"
         maxFontSizeMultiplier={1}
         value={field.value}
-        error={fieldState.error?.message}
+        error={isCodeWrong ? errorMessage : fieldState.error?.message}
         onChangeText={changeCode}
         onSubmitEditing={() => void submit()}
         style={styles.code}

@@ -10,7 +10,8 @@ import { listProBenefits } from './pro-benefits';
 
 export function BenefitList({ leadingFeature }: { leadingFeature?: ProFeature }): ReactNode {
   return (
-    <View role="list" style={styles.list}>
+    // Focusable, so that a keyboard can scroll a body that has no other control.
+    <View role="list" tabIndex={0} style={styles.list}>
       {listProBenefits(leadingFeature).map(({ title, detail, icon }) => (
         <View key={title} role="listitem" accessible style={styles.row}>
           <View style={styles.icon}>

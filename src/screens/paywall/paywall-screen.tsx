@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { FullScreenLayout } from '@/components/full-screen-layout';
@@ -15,12 +15,15 @@ import { useServices } from '@/hooks/app-context';
 import { useAccount } from '@/hooks/use-account';
 import { useProAccess } from '@/hooks/use-pro-access';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 
 import { BenefitList } from './benefit-list';
 import { ProPatch } from './pro-patch';
 import { PurchaseControls } from './purchase-controls';
 import { useStoreRequests } from './use-store-requests';
+
+/** In a lower window, or with larger text, the patch would push the benefits out of view. */
+const MIN_PATCH_WINDOW_HEIGHT = 660;
 
 function isProFeature(value: string | undefined): value is ProFeature {
   return Object.keys(PRO_FEATURE_LABELS).includes(value ?? '');
@@ -34,6 +37,8 @@ export function PaywallScreen(): ReactNode {
   const account = useAccount();
   const isPro = useProAccess();
   const storeRequests = useStoreRequests();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForPatch = height / fontScale >= MIN_PATCH_WINDOW_HEIGHT;
 
   // Access can come from a purchase, a restore or a sign-in. The tapped action then continues.
   useFocusEffect(
@@ -57,6 +62,7 @@ export function PaywallScreen(): ReactNode {
     <FullScreenLayout
       header={<ScreenHeader right={<IconButton label="Close" icon={X} onPress={goBack} />} />}
       contentStyle={styles.content}
+      footerStyle={styles.footerEdge}
       footer={
         <View style={styles.footer}>
           {storeRequests.notice && <Notice {...storeRequests.notice} />}
@@ -70,7 +76,7 @@ export function PaywallScreen(): ReactNode {
         </View>
       }
     >
-      <ProPatch belt={belt} stripes={stripes} />
+      {hasRoomForPatch && <ProPatch belt={belt} stripes={stripes} />}
       <AppText variant="statistic" role="heading" isCentered>
         {`${feature ? PRO_FEATURE_LABELS[feature] : 'Everything'}, with Pro`}
       </AppText>
@@ -84,6 +90,11 @@ export function PaywallScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingHorizontal: spacing.xl },
+  footerEdge: {
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
   footer: { flex: 1, gap: spacing.sm },
   links: {
     flexDirection: 'row',
