@@ -22,3 +22,8 @@ export function getNotePreview(title: string, body: string): { heading: string; 
     .filter(Boolean);
   return { heading, excerpt: lines.join(' ') };
 }
+
+/** Appends `phrase`, after a space unless `body` is empty or ends in white space. */
+export function appendPhrase(body: string, phrase: string): string {
+  return /\S$/.test(body) ? `${body} ${phrase}` : `${body}${phrase}`;
+}

@@ -11,13 +11,15 @@ import { Notice } from '@/components/sheet/notice';
 import { goBack, Sheet } from '@/components/sheet/sheet';
 import { PlainTextInput } from '@/components/sheet/text-field';
 import { getRecordVersions } from '@/db/record-versions';
-import { createNote, isBlankNote } from '@/domain/note-content';
+import { appendPhrase, createNote, isBlankNote } from '@/domain/note-content';
 import { idSchema, MAX_TITLE_LENGTH, techniqueKeySchema } from '@/domain/records/fields';
 import type { Note } from '@/domain/records/note';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
 import { useDeleteWithUndo } from '@/hooks/use-write';
+import { DictationButton } from '@/screens/media/dictation-button';
+import { NotePhotos } from '@/screens/media/note-photos';
 import { sizes, spacing, typography } from '@/theme';
 
 import { NoteDetails } from './note-details';
@@ -26,7 +28,7 @@ import { useNoteAutosave } from './use-note-autosave';
 type NoteEditorProps = { initialNote: Note; isInitiallyDeleted: boolean };
 
 function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): ReactNode {
-  const { note, isDeleted, saveError, changeNote, saveChanges } = useNoteAutosave(
+  const { note, isDeleted, saveError, changeNote, saveChanges, getState } = useNoteAutosave(
     initialNote,
     isInitiallyDeleted,
   );
@@ -38,6 +40,11 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
     if (await saveChanges()) {
       goBack();
     }
+  }
+
+  function addDictatedText(phrase: string): void {
+    // Two phrases can arrive between renders, so `note` may lack the first.
+    changeNote({ body: appendPhrase(getState().note.body, phrase) });
   }
 
   async function deleteNote(): Promise<void> {
@@ -61,11 +68,14 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
         )
       }
       footer={
-        <Button
-          label={saveError ? 'Try again' : 'Done'}
-          isWide
-          onPress={() => void saveAndLeave()}
-        />
+        <>
+          <DictationButton onText={addDictatedText} />
+          <Button
+            label={saveError ? 'Try again' : 'Done'}
+            isWide
+            onPress={() => void saveAndLeave()}
+          />
+        </>
       }
     >
       {note.isConflictedCopy && (
@@ -100,6 +110,7 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
           style={styles.body}
         />
       </Card>
+      <NotePhotos photoKeys={note.photoKeys} onChange={(photoKeys) => changeNote({ photoKeys })} />
     </Sheet>
   );
 }

@@ -1,0 +1,32 @@
+import { getControl, navigateTo, openApp, press, SCREENSHOT_TIME, test } from '../support/app';
+import { captureScreen } from '../support/capture';
+
+test('adding, switching to and deleting a child', async ({ page }) => {
+  await openApp(page, { demoLog: 'small', now: SCREENSHOT_TIME });
+  await navigateTo(page, '/profiles');
+  await press(page, 'Add child');
+  await press(page, 'Belt: White');
+  await press(page, 'Yellow and black belt');
+  await press(page, 'Stripes 3');
+  await press(page, 'Save');
+  await page.getByText('Enter a name.').waitFor();
+  await captureScreen(page, 'profile-add-error');
+  await page.getByLabel('Name').fill('Maria Eduarda Vasconcelos de Albuquerque');
+  await press(page, 'Save');
+  await getControl(page, /^Maria/).waitFor();
+  await captureScreen(page, 'profiles');
+  await press(page, /^Maria/);
+  await getControl(page, 'Delete profile').waitFor();
+  await captureScreen(page, 'profile');
+  await press(page, 'Delete profile');
+  await page.getByText(/^This deletes/).waitFor();
+  await captureScreen(page, 'profile-delete');
+  await press(page, 'Cancel');
+  await press(page, 'Switch to this profile');
+  await press(page, 'Menu');
+  await getControl(page, /^Notebook/).waitFor();
+  await captureScreen(page, 'menu-profiles');
+  await press(page, /^Notebook/);
+  await page.getByText('No notes yet').waitFor();
+  await captureScreen(page, 'notebook-empty');
+});
