@@ -23,7 +23,9 @@ function setLargeText(isLarge: boolean): void {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const size = parseFloat(fontSize);
     const isDotMatrix = fontFamily.includes('Doto');
-    const scale = isDotMatrix && size >= 40 ? 1 : isDotMatrix || isPanel(element) ? 1.2 : 2;
+    const isChartText = element.closest('[data-testid="fixed-size-text"]') !== null;
+    const isFixed = isDotMatrix ? size >= 40 : isChartText;
+    const scale = isFixed ? 1 : isDotMatrix || isPanel(element) ? 1.2 : 2;
     return `font-size: ${size * scale}px; line-height: ${parseFloat(lineHeight) * scale}px;`;
   });
   elements.forEach((element, index) => {
