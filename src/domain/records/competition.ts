@@ -11,8 +11,11 @@ import {
 } from './fields';
 
 export const MATCH_RESULTS = ['win', 'loss', 'draw'] as const;
+export type MatchResult = (typeof MATCH_RESULTS)[number];
 
-const scoreSchema = z.int().min(0).max(999);
+export const MAX_SCORE = 999;
+
+const scoreSchema = z.int().min(0).max(MAX_SCORE);
 
 export const tournamentSchema = z.object({
   id: idSchema,
@@ -27,6 +30,7 @@ export const matchSchema = z.object({
   tournamentId: idSchema,
   opponent: nameSchema,
   result: z.enum(MATCH_RESULTS),
+  /** A label of `METHOD_LABELS`, the name of a submission, or empty for a draw. */
   method: createTextSchema(MAX_NAME_LENGTH),
   pointsFor: scoreSchema,
   pointsAgainst: scoreSchema,

@@ -56,6 +56,7 @@ export const injurySchema = z.object({
   id: idSchema,
   profileId: idSchema,
   region: z.enum(BODY_REGIONS),
+  /** The severity on `startDate`. Later values are in `checkIns`. */
   severity: severitySchema,
   startDate: localDateSchema,
   healDays: z.int().min(1).max(MAX_HEAL_DAYS),

@@ -1,0 +1,1 @@
+export { EditInjuryScreen as default } from '@/screens/injuries/injury-form';

@@ -1,0 +1,1 @@
+export { InjuryCheckInScreen as default } from '@/screens/injuries/injury-check-in-screen';

@@ -1,0 +1,1 @@
+export { AddInjuryScreen as default } from '@/screens/injuries/injury-form';

@@ -1,0 +1,1 @@
+export { AddTournamentScreen as default } from '@/screens/competition/tournament-form';

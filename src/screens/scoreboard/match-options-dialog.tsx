@@ -1,0 +1,142 @@
+import Flag from 'lucide-react-native/icons/flag';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Dialog } from '@/components/dialog/dialog';
+import { RowCard } from '@/components/sheet/card';
+import { FieldRow, ListRow } from '@/components/sheet/list-row';
+import { Notice } from '@/components/sheet/notice';
+import { SectionLabel } from '@/components/sheet/section-label';
+import { SegmentedControl } from '@/components/sheet/segmented-control';
+import { Stepper } from '@/components/sheet/stepper';
+import type { ScoreboardUpdate } from '@/db/repositories/scoreboard';
+import { type Athlete, ATHLETES } from '@/domain/competition';
+import { formatCountdown, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/domain/countdown';
+import {
+  addScoreEvent,
+  adjustClock,
+  getImmediateOutcome,
+  getMatchPhase,
+  getRemainingSeconds,
+  hasMatchStarted,
+  MATCH_DURATIONS_MIN,
+  type Scoreboard,
+  type ScoreEvent,
+  setMatchDuration,
+} from '@/domain/scoreboard';
+import { usePermission } from '@/hooks/use-permission';
+import { NOTIFICATION_PERMISSION } from '@/services/notifications';
+
+import { useMatchClock } from './use-scoreboard';
+
+const CLOCK_STEP_SECONDS = 5;
+
+function BuzzerNotice(): ReactNode {
+  const { state, request } = usePermission(NOTIFICATION_PERMISSION);
+  if (state !== 'undetermined' && state !== 'denied') {
+    return null;
+  }
+  return (
+    <Notice
+      message="Without notifications, the buzzer sounds only while Matside is on screen."
+      action={
+        state === 'denied'
+          ? { label: 'Settings', onPress: () => void Linking.openSettings() }
+          : { label: 'Allow', onPress: () => void request() }
+      }
+    />
+  );
+}
+
+type MatchOptionsDialogProps = {
+  scoreboard: Scoreboard;
+  names: Record<Athlete, string>;
+  onUpdate: (update: ScoreboardUpdate) => void;
+  onEditOpponent: () => void;
+  onDiscard: () => void;
+  onClose: () => void;
+};
+
+export function MatchOptionsDialog({
+  scoreboard,
+  names,
+  onUpdate,
+  onEditOpponent,
+  onDiscard,
+  onClose,
+}: MatchOptionsDialogProps): ReactNode {
+  const remainingSeconds = useMatchClock(scoreboard, getRemainingSeconds);
+  const isFinished = useMatchClock(scoreboard, getMatchPhase) === 'finished';
+
+  function endMatch(event: ScoreEvent): void {
+    onClose();
+    onUpdate((current, now) => addScoreEvent(current, event, now));
+  }
+
+  return (
+    <Dialog title="Match" onClose={onClose}>
+      <SectionLabel title="Clock" value={`${scoreboard.durationMin} min`} />
+      <SegmentedControl
+        label="Match minutes"
+        options={MATCH_DURATIONS_MIN}
+        value={scoreboard.durationMin}
+        onChange={(durationMin) =>
+          onUpdate((current, now) => setMatchDuration(current, durationMin, now))
+        }
+      />
+      <RowCard>
+        <ListRow
+          title="Opponent"
+          value={scoreboard.opponent || 'Add name'}
+          onPress={onEditOpponent}
+        />
+        <FieldRow label="Time left">
+          <Stepper
+            label="time left"
+            value={remainingSeconds}
+            max={scoreboard.durationMin * SECONDS_PER_MINUTE}
+            step={CLOCK_STEP_SECONDS}
+            formatValue={(seconds) => formatCountdown(seconds * MS_PER_SECOND)}
+            onChange={(seconds) =>
+              onUpdate((current, now) =>
+                adjustClock(current, (seconds - remainingSeconds) * MS_PER_SECOND, now),
+              )
+            }
+          />
+        </FieldRow>
+      </RowCard>
+      {hasMatchStarted(scoreboard) && (
+        <RowCard>
+          {!isFinished && (
+            <ListRow
+              title="End on this score"
+              icon={Flag}
+              hasChevron={false}
+              onPress={() => endMatch({ type: 'stoppage' })}
+            />
+          )}
+          {!getImmediateOutcome(scoreboard.events) &&
+            ATHLETES.map((athlete) => (
+              <ListRow
+                key={athlete}
+                title={`Disqualify ${names[athlete]}`}
+                icon={UserX}
+                hasChevron={false}
+                onPress={() => endMatch({ type: 'disqualification', athlete })}
+              />
+            ))}
+          <ListRow
+            title="Discard match"
+            icon={RotateCcw}
+            isDestructive
+            hasChevron={false}
+            onPress={onDiscard}
+          />
+        </RowCard>
+      )}
+      <BuzzerNotice />
+    </Dialog>
+  );
+}
