@@ -4,11 +4,12 @@ import {
   type QueryClient,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Reader } from '@/db/database';
-import { getLocalValue, type LocalValue } from '@/db/local-values';
+import { getLocalValue, type LocalValue, setLocalValue } from '@/db/local-values';
 
 import { useDatabase } from './app-context';
 
@@ -92,4 +93,31 @@ export function useLocalValue<Value>(localValue: LocalValue<Value>): Value | nul
   return useDatabaseQuery(['localValue', localValue.key], (reader) =>
     getLocalValue(reader, localValue),
   );
+}
+
+type UpdateLocalValue<Value> = (update: (current: Value | null) => Value) => Promise<void>;
+
+/**
+ * Returns a function that shows a change at once and then stores it, without refetching other
+ * queries. A failure restores the stored value and rejects. The value must have been read, and
+ * only through `useLocalValue`.
+ */
+export function useOptimisticUpdate<Value>(localValue: LocalValue<Value>): UpdateLocalValue<Value> {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const queryKey = [DATABASE_KEY, 'localValue', localValue.key];
+  return async (update) => {
+    const value = update(queryClient.getQueryData<Value | null>(queryKey) ?? null);
+    // A read that is already queued would return the previous value.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, value);
+    try {
+      await database.write((transaction) => setLocalValue(transaction, localValue, value), {
+        isSilent: true,
+      });
+    } catch (error) {
+      await queryClient.invalidateQueries({ queryKey });
+      throw error;
+    }
+  };
 }

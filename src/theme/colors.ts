@@ -65,6 +65,7 @@ export const gradients = {
     color: '#F7A30C',
     image: 'radial-gradient(circle at 50% 20%, #FFD067, #F7A30C 85%)',
   },
+  widePrimaryButton: { color: '#F7A30C', image: 'linear-gradient(180deg, #FFC94F, #F7A30C)' },
   neutralButton: {
     color: '#E0DED8',
     image: 'radial-gradient(circle at 50% 20%, #FFFFFF, #DAD8D1 85%)',

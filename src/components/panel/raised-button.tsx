@@ -31,6 +31,13 @@ const TONES = {
     shadow: shadows.primaryButton,
     highlight: shadows.primaryButtonHighlight,
   },
+  widePrimary: {
+    face: gradients.widePrimaryButton,
+    edgeColor: colors.primaryButtonEdge,
+    edgeHeight: panelSizes.primaryButtonEdge,
+    shadow: shadows.primaryButton,
+    highlight: shadows.primaryButtonHighlight,
+  },
   neutral: {
     face: gradients.neutralButton,
     edgeColor: colors.panelButtonEdge,
