@@ -1,13 +1,13 @@
-import { and, asc, count, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { count, eq, min, sql } from 'drizzle-orm';
 
 import { calculateBestStreak } from '@/domain/best-streak';
 import { getHeatmapRange } from '@/domain/heatmap';
-import type { LocalDate } from '@/domain/local-date';
+import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/domain/local-date';
 import type { RankHistory, TrainingTotal } from '@/domain/rank-history';
 
 import type { Reader } from '../database';
 import { listGoalChanges } from './profiles';
-import { getRankHistory, MIN_DATE } from './rank-history';
+import { getRankHistory } from './rank-history';
 import { listSessionSummaries, type SessionSummary } from './session-list';
 import { listTopTechniques, type TechniqueCount } from './top-techniques';
 import {
@@ -31,13 +31,24 @@ export type Progress = TrainingTotal & {
   topLanded: TechniqueCount[];
 };
 
+export async function getFirstSessionDate(
+  { orm }: Reader,
+  profileId: string,
+): Promise<LocalDate | null> {
+  const [row] = await orm
+    .select({ date: min(sessions.date) })
+    .from(sessions)
+    .where(eq(sessions.profileId, profileId));
+  return row?.date ?? null;
+}
+
 /** Returns the best streak of the weeks up to and including that of `endDate`. */
 export async function getBestStreak(
   reader: Reader,
   profileId: string,
   endDate: LocalDate,
 ): Promise<number> {
-  const startDate = await findSessionDate(reader, profileId, 'after', MIN_DATE);
+  const startDate = await getFirstSessionDate(reader, profileId);
   if (!startDate) {
     return 0;
   }
@@ -45,23 +56,6 @@ export async function getBestStreak(
     await getWeeklySessionCounts(reader, profileId, { startDate, endDate }),
     await listGoalChanges(reader, profileId),
   );
-}
-
-/** Returns the nearest date before or after `date` that has a session. */
-export async function findSessionDate(
-  { orm }: Reader,
-  profileId: string,
-  direction: 'before' | 'after',
-  date: LocalDate,
-): Promise<LocalDate | null> {
-  const isBefore = direction === 'before';
-  const [row] = await orm
-    .select({ date: sessions.date })
-    .from(sessions)
-    .where(and(eq(sessions.profileId, profileId), (isBefore ? lt : gt)(sessions.date, date)))
-    .orderBy((isBefore ? desc : asc)(sessions.date))
-    .limit(1);
-  return row?.date ?? null;
 }
 
 export async function getProgress(
@@ -88,9 +82,8 @@ export async function getProgress(
 export type TrainingDay = {
   date: LocalDate;
   sessions: SessionSummary[];
-  /** The nearest dates that have a session. */
-  previousDate: LocalDate | null;
-  nextDate: LocalDate | null;
+  /** The days of the same ISO week that have a session. */
+  weekTotals: DailyTotal[];
 };
 
 export async function getTrainingDay(
@@ -98,10 +91,13 @@ export async function getTrainingDay(
   profileId: string,
   date: LocalDate,
 ): Promise<TrainingDay> {
+  const startDate = getWeekStart(date);
   return {
     date,
     sessions: await listSessionSummaries(reader, { profileId, date, limit: MAX_DAY_SESSION_COUNT }),
-    previousDate: await findSessionDate(reader, profileId, 'before', date),
-    nextDate: await findSessionDate(reader, profileId, 'after', date),
+    weekTotals: await listDailyTotals(reader, profileId, {
+      startDate,
+      endDate: addLocalDays(startDate, DAYS_PER_WEEK - 1),
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
 import { Calendar } from '@/components/fields/calendar';
@@ -10,14 +11,16 @@ import { EmptyState } from '@/components/sheet/empty-state';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { Sheet } from '@/components/sheet/sheet';
 import { getTrainingDay, type TrainingDay } from '@/db/repositories/progress';
-import { formatCount, formatDate } from '@/domain/format';
-import type { LocalDate } from '@/domain/local-date';
+import { formatCount, formatDate, formatWeek } from '@/domain/format';
+import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/domain/local-date';
 import { localDateSchema } from '@/domain/records/fields';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
 import { useToday } from '@/hooks/use-today';
 import { SessionRow } from '@/screens/sessions/session-row';
+
+import { WeekStrip } from './week-strip';
 
 function DaySessions({ day: { sessions } }: { day: TrainingDay }): ReactNode {
   const catalog = useTechniqueCatalog();
@@ -37,7 +40,7 @@ function DaySessions({ day: { sessions } }: { day: TrainingDay }): ReactNode {
   );
 }
 
-/** One day of the heatmap. Its arrows correct a tap that missed the small cell. */
+/** One day of the heatmap. Its week and arrows correct a tap that missed the small cell. */
 export function DayScreen(): ReactNode {
   const today = useToday();
   const date = localDateSchema.safeParse(useLocalSearchParams().date).data ?? today;
@@ -51,21 +54,32 @@ export function DayScreen(): ReactNode {
 
   function showDate(selectedDate: LocalDate): void {
     setIsPicking(false);
-    router.setParams({ date: selectedDate });
+    router.setParams({ date: selectedDate < today ? selectedDate : today });
   }
 
+  const weekStart = getWeekStart(date);
+  const nextWeekDate = addLocalDays(date, DAYS_PER_WEEK);
+
   return (
-    <Sheet title="Day" subtitle={useProfileLabel(profileId)}>
-      {day && (
-        <>
+    <Sheet
+      title={formatDate(date, 'EEEE d MMM yyyy')}
+      subtitle={useProfileLabel(profileId)}
+      footer={
+        <View style={styles.switcher}>
           <PeriodSwitcher
-            label={formatDate(day.date, 'EEE d MMM yyyy')}
-            unit="training day"
-            previous={day.previousDate}
-            next={day.nextDate}
+            label={formatWeek(weekStart, today)}
+            unit="week"
+            previous={addLocalDays(date, -DAYS_PER_WEEK)}
+            next={weekStart < getWeekStart(today) ? nextWeekDate : null}
             onChange={showDate}
             onOpenPicker={() => setIsPicking(true)}
           />
+        </View>
+      }
+    >
+      {day && (
+        <>
+          <WeekStrip day={day} today={today} onSelectDate={showDate} />
           <DaySessions day={day} />
         </>
       )}
@@ -77,3 +91,5 @@ export function DayScreen(): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ switcher: { flex: 1 } });

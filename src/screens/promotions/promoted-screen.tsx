@@ -19,7 +19,7 @@ import {
   type RankPeriod,
 } from '@/domain/rank-history';
 import type { Promotion } from '@/domain/records/profile';
-import { shadows, spacing } from '@/theme';
+import { beltColors, shadows, sizes, spacing } from '@/theme';
 import { celebrationDurations } from '@/theme/progress';
 
 import { useRankHistory } from './use-rank-history';
@@ -137,6 +137,8 @@ const styles = StyleSheet.create({
   // The margins offset the scale, which leaves both ends of the belt just outside the frame.
   belt: {
     marginHorizontal: '18%',
+    borderWidth: sizes.hairline,
+    borderColor: beltColors.outline,
     boxShadow: shadows.floating,
     transform: [{ rotate: '-6deg' }, { scale: 1.7 }],
   },

@@ -2,8 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { PeriodSwitcher } from '@/components/period-switcher';
-import { findSessionDate } from '@/db/repositories/progress';
-import { MIN_DATE } from '@/db/repositories/rank-history';
+import { getFirstSessionDate } from '@/db/repositories/progress';
 import { getMonthSummary } from '@/db/repositories/share-summaries';
 import { formatDate } from '@/domain/format';
 import type { LocalDate } from '@/domain/local-date';
@@ -31,7 +30,7 @@ export function MonthScreen(): ReactNode {
     { shouldKeepPrevious: true },
   );
   const firstDate = useDatabaseQuery(['firstSessionDate', profile.id], (reader) =>
-    findSessionDate(reader, profile.id, 'after', MIN_DATE),
+    getFirstSessionDate(reader, profile.id),
   );
   const firstMonthStart = getMonthStart(firstDate ?? today);
   const lastMonthStart = getMonthStart(today);
