@@ -22,7 +22,7 @@ test('a class on the timer', async ({ page }) => {
   await captureScreen(page, 'timer-record-round');
   await press(page, 'Close');
   await press(page, 'Skip');
-  await page.getByText('Round 3 of 5').waitFor();
+  await getControl(page, 'Undo').waitFor();
   await page.clock.fastForward('01:15');
   await captureScreen(page, 'timer-round');
   await press(page, 'Pause');

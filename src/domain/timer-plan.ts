@@ -84,7 +84,7 @@ export const BUILT_IN_PRESETS: readonly TimerPreset[] = [
   { name: 'Class', plan: CLASS_PLAN },
   { name: 'Open mat', plan: OPEN_MAT_PLAN },
   {
-    name: 'Competition rounds',
+    name: 'Competition',
     plan: { warmUpMin: 10, techniqueMin: 0, roundCount: 5, roundSeconds: 360, restSeconds: 180 },
   },
 ];

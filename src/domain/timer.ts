@@ -155,6 +155,11 @@ export function appendTimerEvent(timer: Timer, type: TimerEventType, now: number
   return { ...timer, clock, events: [...timer.events, { type, time: clock.time }] };
 }
 
+/** Takes back the last event, as if it had not happened. */
+export function removeLastEvent(timer: Timer): Timer {
+  return { ...timer, events: timer.events.slice(0, -1) };
+}
+
 /** Returns the round in progress or last rolled, and 0 before the first. */
 export function getRoundNumber({ phases, phaseIndex }: TimerState): number {
   return (phases[phaseIndex] ?? phases.at(-1))?.roundNumber ?? 0;

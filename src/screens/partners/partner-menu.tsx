@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ActionMenu } from '@/components/dialog/action-menu';
 import { ConfirmDialog } from '@/components/dialog/confirm-dialog';
+import { Dialog } from '@/components/dialog/dialog';
 import { goBack } from '@/components/sheet/sheet';
 import { useSnackbar } from '@/components/snackbar';
 import { mergePartners } from '@/db/repositories/partners';
@@ -13,7 +14,7 @@ import { formatRank } from '@/domain/format';
 import type { Partner } from '@/domain/records/round';
 import { useDeleteWithUndo, useWrite } from '@/hooks/use-write';
 
-import { PartnerSearchDialog } from './partner-picker-dialog';
+import { PartnerSearch } from './partner-picker-dialog';
 
 function MergeDialog({ partner, onClose }: { partner: Partner; onClose: () => void }): ReactNode {
   const write = useWrite();
@@ -36,14 +37,14 @@ function MergeDialog({ partner, onClose }: { partner: Partner; onClose: () => vo
       onClose={onClose}
     />
   ) : (
-    <PartnerSearchDialog
-      title={`Duplicate of ${partner.name}`}
-      excludedId={partner.id}
-      query={query}
-      onChangeQuery={setQuery}
-      onPick={setDuplicate}
-      onClose={onClose}
-    />
+    <Dialog title={`Duplicate of ${partner.name}`} onClose={onClose} isScrollable={false}>
+      <PartnerSearch
+        excludedId={partner.id}
+        query={query}
+        onChangeQuery={setQuery}
+        onPick={setDuplicate}
+      />
+    </Dialog>
   );
 }
 

@@ -24,29 +24,25 @@ import { spacing } from '@/theme';
 
 import { usePartners } from './use-partners';
 
-type PartnerPickerDialogProps = { onPick: (partner: Partner) => void; onClose: () => void };
-
-type PartnerSearchDialogProps = PartnerPickerDialogProps & {
-  title: string;
+type PartnerSearchProps = {
   query: string;
   onChangeQuery: (query: string) => void;
   excludedId?: string;
+  onPick: (partner: Partner) => void;
 };
 
-/** Finds a partner by name. `children` appear between the search field and the list. */
-export function PartnerSearchDialog({
-  title,
+/** Fills a dialog that is not scrollable. `children` appear between the field and the list. */
+export function PartnerSearch({
   query,
   onChangeQuery,
   excludedId,
   onPick,
-  onClose,
   children,
-}: PropsWithChildren<PartnerSearchDialogProps>): ReactNode {
+}: PropsWithChildren<PartnerSearchProps>): ReactNode {
   const partners = usePartners()?.filter(({ id }) => id !== excludedId);
   const matches = searchItems(partners ?? [], query, (partner) => [partner.name]);
   return (
-    <Dialog title={title} onClose={onClose} isScrollable={false}>
+    <>
       <View style={styles.header}>
         <SearchField
           label="Partner’s name"
@@ -76,9 +72,11 @@ export function PartnerSearchDialog({
           )}
         />
       )}
-    </Dialog>
+    </>
   );
 }
+
+type PartnerPickerDialogProps = { onPick: (partner: Partner) => void; onClose: () => void };
 
 /** Finds a partner by name, or adds one with that name after asking for their belt. */
 export function PartnerPickerDialog({ onPick, onClose }: PartnerPickerDialogProps): ReactNode {
@@ -110,19 +108,15 @@ export function PartnerPickerDialog({ onPick, onClose }: PartnerPickerDialogProp
     );
   }
   return (
-    <PartnerSearchDialog
-      title="Partner"
-      query={query}
-      onChangeQuery={setQuery}
-      onPick={onPick}
-      onClose={onClose}
-    >
-      {name !== '' && (
-        <RowCard>
-          <ListRow title={`Add “${name}”`} icon={Plus} onPress={() => setIsAdding(true)} />
-        </RowCard>
-      )}
-    </PartnerSearchDialog>
+    <Dialog title="Partner" onClose={onClose} isScrollable={false}>
+      <PartnerSearch query={query} onChangeQuery={setQuery} onPick={onPick}>
+        {name !== '' && (
+          <RowCard>
+            <ListRow title={`Add “${name}”`} icon={Plus} onPress={() => setIsAdding(true)} />
+          </RowCard>
+        )}
+      </PartnerSearch>
+    </Dialog>
   );
 }
 

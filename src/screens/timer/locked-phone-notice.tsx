@@ -5,12 +5,15 @@ import { Notice } from '@/components/sheet/notice';
 import { hasExactAlarmSetting, openExactAlarmSetting } from '@/services/notifications';
 import type { PermissionState } from '@/services/system-permission';
 
+export const NOTIFICATIONS_OFF_MESSAGE =
+  'Notifications are off, so the timer beeps only while Matside is on screen.';
+
 /** Says what a locked phone will miss, and links to the setting that fixes it. */
 export function LockedPhoneNotice({ permission }: { permission?: PermissionState }): ReactNode {
   if (permission === 'denied') {
     return (
       <Notice
-        message="Notifications are off, so the timer beeps only while Matside is on screen."
+        message={NOTIFICATIONS_OFF_MESSAGE}
         action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
       />
     );

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { Redirect, router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,10 +28,12 @@ import {
   canAddMinute,
   getRoundNumber,
   getRoundResult,
+  removeLastEvent,
   type Timer,
   type TimerEventType,
 } from '@/domain/timer';
-import { formatPhaseTitle } from '@/domain/timer-signals';
+import type { Phase } from '@/domain/timer-plan';
+import { formatPhaseTitle, PHASE_LABELS } from '@/domain/timer-signals';
 import { useProfileState } from '@/hooks/use-profiles';
 import { useWrite } from '@/hooks/use-write';
 import { usePartner } from '@/screens/partners/use-partners';
@@ -41,6 +43,12 @@ import { useDiscardTimer, useTimer, useTimerState } from './use-timer';
 
 /** The dots that fit the centre button. More rounds are shown in pages of this many. */
 const DOT_PAGE_SIZE = 6;
+
+/** Unlike `Redirect`, this returns to `href` when it is already open instead of opening it twice. */
+function DismissTo({ href }: { href: string }): null {
+  useFocusEffect(useCallback(() => router.dismissTo(href), [href]));
+  return null;
+}
 
 function openRound(roundNumber: number): void {
   router.push(`/timer/rounds/${roundNumber}`);
@@ -89,13 +97,28 @@ function TimerPanel({ timer }: { timer: Timer }): ReactNode {
 
   const phase = state.phases[state.phaseIndex];
   if (!phase) {
-    return <Redirect href="/timer/log" />;
+    return <DismissTo href="/timer/log" />;
   }
 
-  function sendEvent(type: TimerEventType): void {
-    void write((transaction) =>
+  function sendEvent(type: TimerEventType): Promise<boolean> {
+    // Undo applies to the last event only.
+    showSnackbar(null);
+    return write((transaction) =>
       updateTimer(transaction, (stored) => appendTimerEvent(stored, type, transaction.now)),
     );
+  }
+
+  async function skipPhase({ kind }: Phase): Promise<void> {
+    const isLastPhase = state.phaseIndex === state.phases.length - 1;
+    if ((await sendEvent('skip')) && !isLastPhase) {
+      showSnackbar({
+        message: `${PHASE_LABELS[kind]} skipped`,
+        action: {
+          label: 'Undo',
+          onPress: () => void write((transaction) => updateTimer(transaction, removeLastEvent)),
+        },
+      });
+    }
   }
 
   const { roundCount } = timer.plan;
@@ -139,14 +162,14 @@ function TimerPanel({ timer }: { timer: Timer }): ReactNode {
             accessibilityLabel="Add 1 minute"
             icon={Plus}
             isDisabled={!canAddMinute(state)}
-            onPress={() => sendEvent('addMinute')}
+            onPress={() => void sendEvent('addMinute')}
           />
           <PanelPrimaryButton
             label={isPaused ? 'Resume' : 'Pause'}
             tone={isPaused ? 'primary' : 'neutral'}
-            onPress={() => sendEvent(isPaused ? 'resume' : 'pause')}
+            onPress={() => void sendEvent(isPaused ? 'resume' : 'pause')}
           />
-          <PanelSideButton label="Skip" icon={SkipForward} onPress={() => sendEvent('skip')} />
+          <PanelSideButton label="Skip" icon={SkipForward} onPress={() => void skipPhase(phase)} />
         </>
       }
     >
@@ -157,7 +180,11 @@ function TimerPanel({ timer }: { timer: Timer }): ReactNode {
         <ActionDialog
           title="End timer"
           actions={[
-            { label: 'End and log session', icon: ClipboardPen, onPress: () => sendEvent('end') },
+            {
+              label: 'End and log session',
+              icon: ClipboardPen,
+              onPress: () => void sendEvent('end'),
+            },
             {
               label: 'End without logging',
               icon: Trash,
@@ -174,12 +201,8 @@ function TimerPanel({ timer }: { timer: Timer }): ReactNode {
 
 export function RunningTimerScreen(): ReactNode {
   const timer = useTimer();
-  useFocusEffect(
-    useCallback(() => {
-      if (timer === null) {
-        router.dismissTo('/');
-      }
-    }, [timer]),
-  );
-  return timer && <TimerPanel timer={timer} />;
+  if (timer === undefined) {
+    return null;
+  }
+  return timer ? <TimerPanel timer={timer} /> : <DismissTo href="/" />;
 }

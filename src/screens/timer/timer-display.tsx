@@ -6,7 +6,7 @@ import { DisplayText } from '@/components/panel/display-text';
 import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
 import { useIsCompactPanel } from '@/components/panel/use-panel-sizes';
 import { createRange } from '@/domain/collections';
-import { toWholeMinutes } from '@/domain/countdown';
+import { formatCountdown, toWholeMinutes } from '@/domain/countdown';
 import { formatTaps } from '@/domain/format';
 import { sumTaps } from '@/domain/records/round';
 import type { Timer } from '@/domain/timer';
@@ -39,13 +39,15 @@ function formatNextPhase(phase: Phase | undefined): string {
   if (!phase) {
     return 'Then log';
   }
-  return `Next ${phase.kind === 'round' ? `round ${phase.roundNumber}` : PHASE_LABELS[phase.kind]}`;
+  const label = `Next ${PHASE_LABELS[phase.kind]}`;
+  return phase.kind === 'technique' ? label : `${label} ${formatCountdown(phase.durationMs)}`;
 }
 
 function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): ReactNode {
   const state = useTimerState(timer, 'second');
   const { phases, phaseIndex, remainingMs, elapsedMs, totalMs } = state;
   const endTime = useEndTime(totalMs - elapsedMs);
+  const isCompact = useIsCompactPanel();
   const phase = phases[phaseIndex];
   if (!phase) {
     return null;
@@ -57,6 +59,8 @@ function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): 
   const barColor = isPaused ? 'displaySecondary' : isLit ? 'success' : 'displayActive';
   const textColor = isLit ? 'display' : barColor;
   const label = PHASE_LABELS[phase.kind];
+  // The longest label fits the display's width only at the smaller size.
+  const labelSize = isCompact || phase.kind === 'technique' ? 'large' : 'number';
 
   return (
     <View style={styles.countdown}>
@@ -67,7 +71,11 @@ function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): 
         </DisplayText>
       </View>
       <View style={[styles.face, isLit && styles.litFace]}>
-        <DisplayText size="large" color={isPaused ? 'displayActive' : textColor} aria-live="polite">
+        <DisplayText
+          size={labelSize}
+          color={isPaused ? 'displayActive' : textColor}
+          aria-live="polite"
+        >
           {isPaused ? 'Paused' : label}
         </DisplayText>
         <DisplayClock remainingMs={remainingMs} color={textColor} style={styles.clock} />

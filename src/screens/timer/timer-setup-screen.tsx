@@ -7,6 +7,7 @@ import { Button } from '@/components/sheet/button';
 import { RowCard } from '@/components/sheet/card';
 import { FieldRow } from '@/components/sheet/list-row';
 import { Sheet } from '@/components/sheet/sheet';
+import { useSnackbar } from '@/components/snackbar';
 import { LAST_TIMER_PLAN, startTimer } from '@/db/repositories/timer';
 import { createRange } from '@/domain/collections';
 import { getTimerState } from '@/domain/timer';
@@ -25,7 +26,7 @@ import { usePermission } from '@/hooks/use-permission';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { NOTIFICATION_PERMISSION } from '@/services/notifications';
 
-import { LockedPhoneNotice } from './locked-phone-notice';
+import { LockedPhoneNotice, NOTIFICATIONS_OFF_MESSAGE } from './locked-phone-notice';
 import { PlanSummary } from './plan-summary';
 import { PresetPicker } from './preset-picker';
 import { getTimerRoute, useTimer } from './use-timer';
@@ -75,6 +76,7 @@ const PLAN_FIELDS: readonly PlanField[] = [
 function TimerSetupSheet({ initialPlan }: { initialPlan: TimerPlan }): ReactNode {
   const profileId = useActiveProfile().id;
   const notifications = usePermission(NOTIFICATION_PERMISSION);
+  const showSnackbar = useSnackbar();
   const form = useDraftForm<TimerPlan>({
     draftKey: 'timerPlan',
     schema: timerPlanSchema,
@@ -85,8 +87,8 @@ function TimerSetupSheet({ initialPlan }: { initialPlan: TimerPlan }): ReactNode
   const planError = getPlanError(plan);
 
   async function submitPlan(): Promise<void> {
-    if (notifications.state === 'undetermined') {
-      await notifications.request();
+    if (notifications.state === 'undetermined' && (await notifications.request()) === 'denied') {
+      showSnackbar({ message: NOTIFICATIONS_OFF_MESSAGE });
     }
     form.submit();
   }
