@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import type { BackendConfig } from '@/services/backend-config';
 import { BILLING_WITHOUT_STORE } from '@/services/billing';
@@ -22,6 +23,7 @@ const services: Services = {
   billing: BILLING_WITHOUT_STORE,
   mediaStore: null,
   backendConfig: readBackendConfig(),
+  isSubscriptionRequired: Platform.OS === 'web',
 };
 
 /** Mounts once the app has started. A chunk that fails here loads when its route opens. */

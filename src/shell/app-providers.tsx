@@ -12,16 +12,18 @@ import { openDatabase } from '@/db/database';
 import { loadDraftStore } from '@/db/draft-store';
 import { getEntitlement } from '@/db/entitlement';
 import { getProfileState } from '@/db/repositories/profiles';
-import { AppContext, type AppDependencies } from '@/hooks/app-context';
+import { AppContext, type AppDependencies, useServices } from '@/hooks/app-context';
 import { refreshDatabaseQueries, useDatabaseQuery } from '@/hooks/use-database-query';
+import { getLogAccess, LogAccessContext } from '@/hooks/use-log-access';
 import { EntitlementContext } from '@/hooks/use-pro-access';
 import { ProfileContext } from '@/hooks/use-profiles';
+import { DatabaseInUseError } from '@/services/expo-sqlite-connection';
 import type { Services } from '@/services/services';
 import { colors } from '@/theme';
 import { fontSources } from '@/theme/fonts';
 
 import { RecoveryBoundary } from './recovery-boundary';
-import { RecoveryScreen } from './recovery-screen';
+import { OtherTabScreen, RecoveryScreen } from './recovery-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,11 +33,16 @@ async function openDependencies(services: Services): Promise<AppDependencies> {
   return { services, database, drafts: await loadDraftStore(database) };
 }
 
-/** Renders its children once the profiles and the entitlement are known. */
+/** Renders its children once the profiles, the entitlement and the log's access are known. */
 function StoredStateProvider({ children }: PropsWithChildren): ReactNode {
-  const profileState = useDatabaseQuery(['profileState'], getProfileState);
-  const entitlement = useDatabaseQuery(['entitlement'], getEntitlement);
-  const isLoaded = profileState !== undefined && entitlement !== undefined;
+  const services = useServices();
+  // One query, so that the route guards never see one of these change before the others.
+  const state = useDatabaseQuery(['storedState'], async (reader) => ({
+    profileState: await getProfileState(reader),
+    entitlement: await getEntitlement(reader),
+    access: await getLogAccess(reader, services),
+  }));
+  const isLoaded = state !== undefined;
 
   useEffect(() => {
     if (isLoaded) {
@@ -47,8 +54,10 @@ function StoredStateProvider({ children }: PropsWithChildren): ReactNode {
     return null;
   }
   return (
-    <ProfileContext value={profileState}>
-      <EntitlementContext value={entitlement}>{children}</EntitlementContext>
+    <ProfileContext value={state.profileState}>
+      <EntitlementContext value={state.entitlement}>
+        <LogAccessContext value={state.access}>{children}</LogAccessContext>
+      </EntitlementContext>
     </ProfileContext>
   );
 }
@@ -87,13 +96,21 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     );
   }, [services, attemptCount]);
 
+  function retryStartup(): void {
+    setStartup({});
+    setAttemptCount(attemptCount + 1);
+  }
+
   function renderContent(): ReactNode {
+    if (startup.error instanceof DatabaseInUseError) {
+      return <OtherTabScreen onRetry={retryStartup} />;
+    }
     if (startup.error) {
       return (
         <RecoveryScreen
           title="Your log did not open"
           error={startup.error}
-          onRetry={() => setAttemptCount(attemptCount + 1)}
+          onRetry={retryStartup}
         />
       );
     }

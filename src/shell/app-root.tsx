@@ -1,6 +1,9 @@
-import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import '@/theme/web.css';
 
+import { ExpoRoot } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { enableSpaceOnChoices } from '@/services/keyboard-shortcuts';
 import type { Services } from '@/services/services';
 
 import { AppProviders } from './app-providers';
@@ -13,6 +16,7 @@ type AppRootProps = {
 };
 
 export function AppRoot({ services, children }: AppRootProps): ReactNode {
+  useEffect(enableSpaceOnChoices, []);
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routeContext} />

@@ -1,7 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,12 +14,36 @@ import { getRootCauseMessage } from '@/domain/user-error';
 import { shareDatabaseFile } from '@/services/database-file';
 import { sizes, spacing } from '@/theme';
 
+/** It renders outside the router and the database providers, so it depends on neither. */
+function RecoveryLayout({ children }: PropsWithChildren): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <MatBackground>
+      <StatusBar style="light" />
+      <SafeAreaView style={styles.column}>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </SafeAreaView>
+    </MatBackground>
+  );
+}
+
+export function OtherTabScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  return (
+    <RecoveryLayout>
+      <EmptyState
+        icon={AppWindow}
+        title="Matside is open in another tab"
+        message="Your log opens in one tab at a time. Close the other tab to continue here."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </RecoveryLayout>
+  );
+}
+
 type RecoveryScreenProps = { title: string; error: unknown; onRetry: () => void };
 
-/** It renders outside the router and the database providers, so it depends on neither. */
 export function RecoveryScreen({ title, error, onRetry }: RecoveryScreenProps): ReactNode {
   const [copyError, setCopyError] = useState<string | null>(null);
-  useEffect(() => SplashScreen.hide(), []);
 
   function saveCopy(): void {
     shareDatabaseFile().catch((cause: unknown) =>
@@ -27,21 +52,16 @@ export function RecoveryScreen({ title, error, onRetry }: RecoveryScreenProps): 
   }
 
   return (
-    <MatBackground>
-      <StatusBar style="light" />
-      <SafeAreaView style={styles.column}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <EmptyState
-            icon={TriangleAlert}
-            title={title}
-            message="Nothing in your log was changed or removed."
-          />
-          <Notice tone="error" message={copyError ?? getRootCauseMessage(error)} />
-          <Button label="Try again" onPress={onRetry} />
-          <Button variant="secondary" label="Save a copy of the log file" onPress={saveCopy} />
-        </ScrollView>
-      </SafeAreaView>
-    </MatBackground>
+    <RecoveryLayout>
+      <EmptyState
+        icon={TriangleAlert}
+        title={title}
+        message="Nothing in your log was changed or removed."
+      />
+      <Notice tone="error" message={copyError ?? getRootCauseMessage(error)} />
+      <Button label="Try again" onPress={onRetry} />
+      <Button variant="secondary" label="Save a copy of the log file" onPress={saveCopy} />
+    </RecoveryLayout>
   );
 }
 

@@ -3,10 +3,12 @@ import { DarkTheme, ThemeProvider } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useLogAccess } from '@/hooks/use-log-access';
 import { useProfileState } from '@/hooks/use-profiles';
 import { colors, durations } from '@/theme';
 
 import { BackgroundTasks } from './background-tasks';
+import { WindowLayout } from './window-layout';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -15,6 +17,8 @@ const NAVIGATION_THEME = {
 
 export function RootNavigator(): ReactNode {
   const hasProfile = useProfileState().activeProfile !== null;
+  const isOpen = useLogAccess() === 'open';
+  const needsOnboarding = isOpen && !hasProfile;
   const isMotionReduced = useReducedMotion();
 
   const sheetOptions = {
@@ -28,13 +32,20 @@ export function RootNavigator(): ReactNode {
 
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={hasProfile}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <WindowLayout routeNames={state.routes.map(({ name }) => name)}>{children}</WindowLayout>
+        )}
+      >
+        <Stack.Protected guard={!needsOnboarding}>
           <Stack.Screen name="index" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={isOpen && hasProfile}>
           <Stack.Screen name="(sheets)" options={sheetOptions} />
           <Stack.Screen name="(screens)" options={fullScreenOptions} />
         </Stack.Protected>
-        <Stack.Protected guard={!hasProfile}>
+        <Stack.Protected guard={needsOnboarding}>
           <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
         </Stack.Protected>
         <Stack.Screen name="(public-sheets)" options={sheetOptions} />

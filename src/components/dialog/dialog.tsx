@@ -4,7 +4,9 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
+import { desktopSizes } from '@/theme/desktop';
 
 import { ScreenHeader } from '../screen-header';
 import { IconButton } from '../sheet/icon-button';
@@ -27,6 +29,7 @@ export function Dialog({
   isScrollable = true,
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
   return (
     // Without an animation, iOS can present a screen or the share sheet as soon as this closes.
     <Modal
@@ -41,11 +44,20 @@ export function Dialog({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
+        style={[
+          styles.container,
+          { paddingTop: insets.top + spacing.xxl },
+          isDesktop && styles.desktopContainer,
+        ]}
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.dialog, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.dialog,
+            !isScrollable && styles.fill,
+            { paddingBottom: insets.bottom },
+            isDesktop && styles.desktopDialog,
+          ]}
         >
           <ScreenHeader
             title={title}
@@ -87,6 +99,15 @@ const styles = StyleSheet.create({
     borderColor: colors.separator,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
+  },
+  desktopContainer: { justifyContent: 'center' },
+  desktopDialog: {
+    maxHeight: desktopSizes.modalMaxHeight,
+    marginBottom: spacing.xxl,
+    paddingBottom: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    borderWidth: sizes.hairline,
   },
   fill: { flex: 1 },
   scroll: { flexGrow: 0 },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { gradients, maxFontScales, shadows, sizes, spacing } from '@/theme';
 
 import { AppText } from '../app-text';
@@ -33,10 +34,12 @@ export function PanelLayout({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { gap } = usePanelSizes();
-  const padding = {
-    paddingTop: insets.top + spacing.sm,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
-  };
+  const padding = useIsDesktop()
+    ? { paddingVertical: spacing.xl }
+    : {
+        paddingTop: insets.top + spacing.sm,
+        paddingBottom: Math.max(insets.bottom, spacing.md),
+      };
 
   return (
     <GradientView testID="panel" gradient={gradients.panel} style={styles.panel}>

@@ -1,0 +1,1 @@
+export { ClassCodeScreen as default } from '@/screens/instructor/class-code-screen';

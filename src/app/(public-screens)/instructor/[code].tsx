@@ -1,0 +1,1 @@
+export { EditClassScreen as default } from '@/screens/instructor/class-form-screens';

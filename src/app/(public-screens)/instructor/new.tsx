@@ -1,0 +1,1 @@
+export { NewClassScreen as default } from '@/screens/instructor/class-form-screens';

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { useIsDesktop } from '@/hooks/use-is-desktop';
+import { useLogAccess } from '@/hooks/use-log-access';
+import { HomeScreen } from '@/screens/home/home-screen';
+import { DesktopOverview } from '@/screens/web/desktop-overview';
+import { LandingScreen } from '@/screens/web/landing-screen';
+
+/** The screen at `/`. On a desktop, `WindowLayout` draws Home's panel beside it. */
+export function IndexScreen(): ReactNode {
+  const access = useLogAccess();
+  const isDesktop = useIsDesktop();
+  if (access !== 'open') {
+    return <LandingScreen access={access} />;
+  }
+  return isDesktop ? <DesktopOverview /> : <HomeScreen />;
+}
