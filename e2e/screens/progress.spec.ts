@@ -62,7 +62,7 @@ test('Progress and its share images', async ({ page }) => {
   await press(page, 'Share a month');
   await press(page, 'January 2027');
   await captureScreen(page, 'share-month-picker');
-  await press(page, 'Sep');
+  await press(page, 'September 2026');
   await page.getByRole('img', { name: /sessions in September/ }).waitFor();
   await captureScreen(page, 'share-month');
   expect(await captureSharedImage(page, 'month')).toBeGreaterThanOrEqual(1080);

@@ -12,6 +12,7 @@ export const shareColors = {
   ink: '#1C1D21',
   secondaryInk: '#66655C',
   stitch: '#BDB8A5',
+  leader: '#DDD9C8',
 } as const;
 
 /** Indexed by heatmap band. */

@@ -1,9 +1,9 @@
-import { count, eq, min, sql } from 'drizzle-orm';
+import { eq, min } from 'drizzle-orm';
 
 import { calculateBestStreak } from '@/domain/best-streak';
 import { getHeatmapRange } from '@/domain/heatmap';
 import { addLocalDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '@/domain/local-date';
-import type { RankHistory, TrainingTotal } from '@/domain/rank-history';
+import { type RankHistory, sumTraining, type TrainingTotal } from '@/domain/rank-history';
 
 import type { Reader } from '../database';
 import { listGoalChanges } from './profiles';
@@ -63,17 +63,14 @@ export async function getProgress(
   profileId: string,
   today: LocalDate,
 ): Promise<Progress> {
-  const [total = { sessionCount: 0, minutes: 0 }] = await reader.orm
-    .select({ sessionCount: count(), minutes: sql<number>`total(${sessions.durationMin})` })
-    .from(sessions)
-    .where(eq(sessions.profileId, profileId));
+  const rankHistory = await getRankHistory(reader, profileId);
   const topOptions = { profileId, limit: TOP_SUBMISSION_COUNT };
   return {
-    ...total,
+    ...sumTraining([rankHistory.unranked, ...rankHistory.periods]),
     streak: await getCurrentStreak(reader, profileId, today),
     bestStreak: await getBestStreak(reader, profileId, today),
     dailyTotals: await listDailyTotals(reader, profileId, getHeatmapRange(today)),
-    rankHistory: await getRankHistory(reader, profileId),
+    rankHistory,
     topSuffered: await listTopTechniques(reader, { ...topOptions, role: 'subSuffered' }),
     topLanded: await listTopTechniques(reader, { ...topOptions, role: 'subLanded' }),
   };

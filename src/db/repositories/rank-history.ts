@@ -1,4 +1,4 @@
-import { and, count, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type { RankHistory, TrainingTotal } from '@/domain/rank-history';
 
@@ -8,7 +8,9 @@ import { sessions } from '../schema/records';
 
 /** Sort before and after every date. */
 export const MIN_DATE = '0000-01-01';
-const MAX_DATE = '9999-12-31~';
+const MAX_DATE = '9999-99-99';
+
+const NO_TRAINING: TrainingTotal = { sessionCount: 0, minutes: 0 };
 
 /** Splits the profile's training at each promotion. The promotion day counts toward the new rank. */
 export async function getRankHistory(reader: Reader, profileId: string): Promise<RankHistory> {
@@ -16,30 +18,24 @@ export async function getRankHistory(reader: Reader, profileId: string): Promise
   const dates = [MIN_DATE, ...promotions.map(({ date }) => date)];
   const bounds = dates.map((date, index) => [date, dates[index + 1] ?? MAX_DATE]);
 
-  const periodIndex = sql<number>`period.key`;
-  const rows = await reader.orm
+  // Subqueries read each period as one index range, where a grouped join would sort every session.
+  const isInPeriod = and(
+    eq(sessions.profileId, profileId),
+    gte(sessions.date, sql`period.value ->> 0`),
+    lt(sessions.date, sql`period.value ->> 1`),
+  );
+  const [unranked = NO_TRAINING, ...totals] = await reader.orm
     .select({
-      periodIndex,
-      sessionCount: count(),
-      minutes: sql<number>`sum(${sessions.durationMin})`,
+      sessionCount: sql<number>`(select count(*) from ${sessions} where ${isInPeriod})`,
+      minutes: sql<number>`(select total(${sessions.durationMin}) from ${sessions} where ${isInPeriod})`,
     })
     .from(sql`json_each(${JSON.stringify(bounds)}) as period`)
-    .crossJoin(sessions)
-    .where(
-      and(
-        eq(sessions.profileId, profileId),
-        gte(sessions.date, sql`period.value ->> 0`),
-        lt(sessions.date, sql`period.value ->> 1`),
-      ),
-    )
-    .groupBy(periodIndex);
-
-  function getTotal(index: number): TrainingTotal {
-    const { sessionCount = 0, minutes = 0 } = rows.find((row) => row.periodIndex === index) ?? {};
-    return { sessionCount, minutes };
-  }
+    .orderBy(sql`period.key`);
   return {
-    unranked: getTotal(0),
-    periods: promotions.map((promotion, index) => ({ promotion, ...getTotal(index + 1) })),
+    unranked,
+    periods: promotions.map((promotion, index) => ({
+      promotion,
+      ...(totals[index] ?? NO_TRAINING),
+    })),
   };
 }

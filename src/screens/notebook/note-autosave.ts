@@ -20,6 +20,8 @@ export type NoteAutosave = {
   changeNote: (changes: Partial<Note>) => void;
   /** Writes the unsaved changes, and resolves to its success. A failure keeps them for a retry. */
   saveChanges: () => Promise<boolean>;
+  /** Drops the changes that a failed write kept, so that no retry recreates a deleted note. */
+  discardChanges: () => void;
   /** Runs `saveChanges`, then deletes the note if the user left it blank. */
   finishEditing: () => Promise<boolean>;
 };
@@ -117,6 +119,9 @@ export function createNoteAutosave(
       updateState({ note: { ...state.note, ...changes } });
     },
     saveChanges,
+    discardChanges() {
+      pendingEdit = null;
+    },
     async finishEditing() {
       const isSaved = await saveChanges();
       if (isSaved && hasChanged && isBlankNote(state.note)) {

@@ -28,10 +28,8 @@ import { useNoteAutosave } from './use-note-autosave';
 type NoteEditorProps = { initialNote: Note; isInitiallyDeleted: boolean };
 
 function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): ReactNode {
-  const { note, isDeleted, saveError, changeNote, saveChanges, getState } = useNoteAutosave(
-    initialNote,
-    isInitiallyDeleted,
-  );
+  const { note, isDeleted, saveError, changeNote, saveChanges, discardChanges, getState } =
+    useNoteAutosave(initialNote, isInitiallyDeleted);
   const profileLabel = useProfileLabel(note.profileId);
   const deleteWithUndo = useDeleteWithUndo();
   const bodyInput = useRef<TextInput>(null);
@@ -50,6 +48,7 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
   async function deleteNote(): Promise<void> {
     // Undo restores the stored note, which must include the last keystrokes.
     await saveChanges();
+    discardChanges();
     goBack();
     await deleteWithUndo('notes', note.id, 'Note deleted');
   }
@@ -63,9 +62,12 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
       subtitle={profileLabel}
       error={saveError}
       action={
-        isBlankNote(note) ? undefined : (
-          <IconButton label="Delete note" icon={Trash} onPress={() => void deleteNote()} />
-        )
+        <IconButton
+          label="Delete note"
+          icon={Trash}
+          isDisabled={isBlankNote(note)}
+          onPress={() => void deleteNote()}
+        />
       }
       footer={
         <>
@@ -93,8 +95,12 @@ function NoteEditor({ initialNote, isInitiallyDeleted }: NoteEditorProps): React
           maxLength={MAX_TITLE_LENGTH}
           autoFocus={isBlankNote(initialNote)}
           returnKeyType="next"
+          multiline
+          scrollEnabled={false}
           submitBehavior="submit"
-          onChangeText={(title) => changeNote({ title })}
+          // react-native-web reads this in place of `submitBehavior`.
+          blurOnSubmit
+          onChangeText={(title) => changeNote({ title: title.replace(/\n/g, ' ') })}
           onSubmitEditing={() => bodyInput.current?.focus()}
           style={styles.title}
         />
@@ -151,12 +157,7 @@ export function NoteScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: 0, padding: 0 },
-  title: {
-    minHeight: sizes.row,
-    paddingHorizontal: spacing.lg,
-    fontFamily: typography.title.fontFamily,
-    fontSize: typography.title.fontSize,
-  },
+  title: { ...typography.title, minHeight: sizes.row, padding: spacing.lg },
   body: {
     ...typography.body,
     flexGrow: 1,

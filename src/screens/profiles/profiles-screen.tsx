@@ -8,6 +8,7 @@ import { BeltBar } from '@/components/belt-bar';
 import { Button } from '@/components/sheet/button';
 import { ListRow } from '@/components/sheet/list-row';
 import { Sheet } from '@/components/sheet/sheet';
+import { Touchable } from '@/components/touchable';
 import type { ProfileSummary } from '@/db/repositories/profiles';
 import { formatCount, formatRank } from '@/domain/format';
 import { useActiveProfile, useProfileState } from '@/hooks/use-profiles';
@@ -16,7 +17,7 @@ import { colors, radii, spacing } from '@/theme';
 function ProfileRow({ profile }: { profile: ProfileSummary }): ReactNode {
   const isActive = useActiveProfile().id === profile.id;
   return (
-    <View style={styles.card}>
+    <Touchable onPress={() => router.navigate(`/profiles/${profile.id}`)} style={styles.card}>
       <ListRow
         title={profile.name}
         subtitle={`${formatRank(profile)}\n${formatCount(profile.weeklyGoal, 'session')} a week`}
@@ -27,12 +28,12 @@ function ProfileRow({ profile }: { profile: ProfileSummary }): ReactNode {
             </AppText>
           )
         }
-        onPress={() => router.navigate(`/profiles/${profile.id}`)}
+        hasChevron
       />
       <View aria-hidden style={styles.belt}>
         <BeltBar belt={profile.belt} stripes={profile.stripes} />
       </View>
-    </View>
+    </Touchable>
   );
 }
 

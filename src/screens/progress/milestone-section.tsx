@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { DisplayText } from '@/components/panel/display-text';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { Touchable } from '@/components/touchable';
 import { formatCount } from '@/domain/format';
@@ -20,9 +19,9 @@ function MilestoneBadge({ milestone, remainingCount }: MilestoneBadgeProps): Rea
   const label = `${milestone} sessions: ${caption}`;
   const content = (
     <View style={[styles.stitch, isReached && styles.reachedStitch]}>
-      <DisplayText size="medium" color={color}>
+      <AppText variant="statistic" color={color} maxFontSizeMultiplier={maxFontScales.panel}>
         {milestone}
-      </DisplayText>
+      </AppText>
       <AppText
         variant="caption"
         color={color}
@@ -78,7 +77,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.field,
     borderWidth: sizes.hairline,
     borderStyle: 'dashed',

@@ -1,7 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
-import { OptionGrid } from '@/components/dialog/option-grid';
+import { ChipGroup, ChoiceChip } from '@/components/sheet/choice-chip';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { groupItems } from '@/domain/collections';
 import { formatDate } from '@/domain/format';
@@ -34,14 +35,22 @@ export function MonthPickerDialog({
       {years.map(([year, options]) => (
         <Fragment key={year}>
           <SectionLabel title={year} />
-          <OptionGrid
-            options={options}
-            value={value}
-            formatOption={(date) => formatDate(date, 'MMM')}
-            onChange={onChange}
-          />
+          <ChipGroup>
+            {options.map((date) => (
+              <ChoiceChip
+                key={date}
+                label={formatDate(date, 'MMM')}
+                accessibilityLabel={formatDate(date, 'MMMM yyyy')}
+                isSelected={date === value}
+                onPress={() => onChange(date)}
+                style={styles.month}
+              />
+            ))}
+          </ChipGroup>
         </Fragment>
       ))}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ month: { minWidth: '23%' } });

@@ -52,7 +52,9 @@ export function Patch({ content }: { content: PatchContent }): ReactNode {
         </PatchRow>
         <View style={styles.artwork}>{artwork}</View>
       </View>
-      <BeltBar belt={rank.belt} stripes={rank.stripes} size="large" />
+      <View style={styles.belt}>
+        <BeltBar belt={rank.belt} stripes={rank.stripes} size="large" />
+      </View>
       <View style={styles.bottom}>
         <PatchText variant="name">{name}</PatchText>
         {figures.map(({ label, value }) => (
@@ -60,6 +62,7 @@ export function Patch({ content }: { content: PatchContent }): ReactNode {
             <PatchText variant="detail" style={styles.label}>
               {label}
             </PatchText>
+            <View style={styles.leader} />
             <PatchText variant="detail" style={styles.value}>
               {value}
             </PatchText>
@@ -90,6 +93,8 @@ const styles = StyleSheet.create({
   },
   top: { flex: 1, paddingHorizontal: patchPadding, paddingTop: patchPadding },
   artwork: { flex: 1, justifyContent: 'center', paddingBottom: spacing.sm },
+  // The edges set a white belt off from the patch.
+  belt: { paddingVertical: sizes.hairline, backgroundColor: shareColors.stitch },
   bottom: {
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: patchPadding,
@@ -99,5 +104,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   text: { color: shareColors.ink, textTransform: 'uppercase', includeFontPadding: false },
   label: { flexShrink: 0, color: shareColors.secondaryInk },
+  leader: {
+    flex: 1,
+    alignSelf: 'center',
+    height: sizes.hairline,
+    backgroundColor: shareColors.leader,
+  },
   value: { flexShrink: 1 },
 });
