@@ -65,6 +65,7 @@ test('the scoreboard', async ({ page }) => {
   ]) {
     await press(page, name);
   }
+  await page.getByLabel('R. Costa: 4 points, 1 advantage, 1 penalty').waitFor();
   await page.clock.fastForward('03:30');
   await captureScreen(page, 'scoreboard');
   await press(page, '6 min match, options');

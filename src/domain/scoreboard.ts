@@ -54,6 +54,7 @@ export const scoreboardSchema = z.object({
   runningSince: timestampSchema.nullable(),
 });
 export type Scoreboard = z.infer<typeof scoreboardSchema>;
+export type ScoreboardUpdate = (scoreboard: Scoreboard, now: number) => Scoreboard;
 
 /** Kids' belts share the white belt's duration, which is the shortest option. */
 export function getDefaultMatchDuration(belt: Belt): MatchDuration {

@@ -158,6 +158,19 @@ describe('the scoreboard', () => {
     expect(await screen.findByLabelText(/^Alex: 4 points/)).toBeOnTheScreen();
   });
 
+  it('shows a score without waiting for the database', async () => {
+    jest.spyOn(testDatabase.connection, 'query').mockReturnValue(new Promise(() => undefined));
+    await press('2 points for Alex');
+    expect(screen.getByLabelText(/^Alex: 2 points/)).toBeOnTheScreen();
+  });
+
+  it('withdraws a score that cannot be stored, and says why', async () => {
+    jest.spyOn(testDatabase.connection, 'query').mockRejectedValueOnce(new Error('disk is full'));
+    await press('2 points for Alex');
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Alex: 0 points/)).toBeOnTheScreen();
+  });
+
   it('undoes the last score', async () => {
     await pressEach('2 points for Alex', '3 points for Alex', 'Undo last score');
     expect(screen.getByLabelText(/^Alex: 2 points/)).toBeOnTheScreen();

@@ -26,8 +26,8 @@ type ResultCountProps = { label: string; matchCount: number; color: ColorName; i
 
 function ResultCount({ label, matchCount, color, isLarge }: ResultCountProps): ReactNode {
   return (
-    <View>
-      <DisplayText size={isLarge ? 'number' : 'large'} color={color}>
+    <View style={styles.count}>
+      <DisplayText size={isLarge ? 'score' : 'large'} color={color}>
         {matchCount}
       </DisplayText>
       <DisplayText color={color}>{label}</DisplayText>
@@ -38,7 +38,7 @@ function ResultCount({ label, matchCount, color, isLarge }: ResultCountProps): R
 export function RecordDisplay({ record }: { record: MatchRecord }): ReactNode {
   const matchCount = countMatches(record);
   const winRate = `${Math.round((100 * record.win) / matchCount)}% won`;
-  const isLarge = Math.max(record.win, record.loss) < 100;
+  const isLarge = Math.max(record.win, record.loss, record.draw) < 100;
   return (
     <DotMatrixDisplay
       isOnDark
@@ -102,9 +102,10 @@ export function MethodBreakdown({ methods }: { methods: readonly MethodRecord[] 
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 0, gap: spacing.sm, padding: spacing.xl },
+  display: { flexGrow: 0, padding: spacing.lg },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
+  counts: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  count: { alignItems: 'center' },
   method: { gap: spacing.xs },
   label: { flexShrink: 1 },
   bar: {

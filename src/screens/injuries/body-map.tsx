@@ -8,11 +8,11 @@ import {
 } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/app-text';
+import { DisplayText } from '@/components/panel/display-text';
 import { Touchable } from '@/components/touchable';
 import { formatBodyRegion } from '@/domain/injury';
 import type { BodyRegion } from '@/domain/records/injury';
-import { colors, maxFontScales, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 import { bodyMapColors, bodyMapOpacities, bodyMapSizes } from '@/theme/injuries';
 
 import {
@@ -101,14 +101,9 @@ export function BodyMap({ view, regionColors, onPressRegion, style }: BodyMapPro
       />
       <View aria-hidden style={styles.sides}>
         {MIRROR_STATES.map((isMirrored) => (
-          <AppText
-            key={String(isMirrored)}
-            variant="badge"
-            color="secondaryText"
-            maxFontSizeMultiplier={maxFontScales.panel}
-          >
+          <DisplayText key={String(isMirrored)} color="secondaryText">
             {getBodySide(view, isMirrored)}
-          </AppText>
+          </DisplayText>
         ))}
       </View>
       {listRegionTargets(view).map(({ region, x, y, width, height }) => (
@@ -158,7 +153,7 @@ export function RegionThumbnail({
 const styles = StyleSheet.create({
   map: { aspectRatio: FIGURE_WIDTH / FIGURE_HEIGHT },
   figure: { position: 'absolute' },
-  sides: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
+  sides: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs },
   thumbnail: {
     overflow: 'hidden',
     borderRadius: radii.field,

@@ -44,7 +44,7 @@ function BodyOverview({ injuries, onPressRegion }: OverviewProps): ReactNode {
             onPressRegion={onPressRegion}
             style={styles.map}
           />
-          <AppText variant="section" isCentered>
+          <AppText variant="control" isCentered>
             {VIEW_LABELS[view]}
           </AppText>
         </View>

@@ -1,4 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -6,14 +8,13 @@ import { Linking } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
 import { RowCard } from '@/components/sheet/card';
+import { ChoiceChip } from '@/components/sheet/choice-chip';
 import { FieldRow, ListRow } from '@/components/sheet/list-row';
 import { Notice } from '@/components/sheet/notice';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { SegmentedControl } from '@/components/sheet/segmented-control';
-import { Stepper } from '@/components/sheet/stepper';
-import type { ScoreboardUpdate } from '@/db/repositories/scoreboard';
 import { type Athlete, ATHLETES } from '@/domain/competition';
-import { formatCountdown, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/domain/countdown';
+import { formatCountdown, MS_PER_SECOND } from '@/domain/countdown';
 import {
   addScoreEvent,
   adjustClock,
@@ -23,6 +24,7 @@ import {
   hasMatchStarted,
   MATCH_DURATIONS_MIN,
   type Scoreboard,
+  type ScoreboardUpdate,
   type ScoreEvent,
   setMatchDuration,
 } from '@/domain/scoreboard';
@@ -31,7 +33,10 @@ import { NOTIFICATION_PERMISSION } from '@/services/notifications';
 
 import { useMatchClock } from './use-scoreboard';
 
-const CLOCK_STEP_SECONDS = 5;
+const CLOCK_ADJUSTMENTS = [
+  { icon: Minus, verb: 'Subtract', seconds: -5 },
+  { icon: Plus, verb: 'Add', seconds: 5 },
+];
 
 function BuzzerNotice(): ReactNode {
   const { state, request } = usePermission(NOTIFICATION_PERMISSION);
@@ -92,19 +97,18 @@ export function MatchOptionsDialog({
           value={scoreboard.opponent || 'Add name'}
           onPress={onEditOpponent}
         />
-        <FieldRow label="Time left">
-          <Stepper
-            label="time left"
-            value={remainingSeconds}
-            max={scoreboard.durationMin * SECONDS_PER_MINUTE}
-            step={CLOCK_STEP_SECONDS}
-            formatValue={(seconds) => formatCountdown(seconds * MS_PER_SECOND)}
-            onChange={(seconds) =>
-              onUpdate((current, now) =>
-                adjustClock(current, (seconds - remainingSeconds) * MS_PER_SECOND, now),
-              )
-            }
-          />
+        <FieldRow label={`${formatCountdown(remainingSeconds * MS_PER_SECOND)} left`}>
+          {CLOCK_ADJUSTMENTS.map(({ icon, verb, seconds }) => (
+            <ChoiceChip
+              key={verb}
+              icon={icon}
+              label={`${Math.abs(seconds)} s`}
+              accessibilityLabel={`${verb} ${Math.abs(seconds)} seconds`}
+              onPress={() =>
+                onUpdate((current, now) => adjustClock(current, seconds * MS_PER_SECOND, now))
+              }
+            />
+          ))}
         </FieldRow>
       </RowCard>
       {hasMatchStarted(scoreboard) && (

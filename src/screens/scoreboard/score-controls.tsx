@@ -138,7 +138,7 @@ export function ScoreControls({
       </View>
       <PointLegend />
       <RaisedButton
-        tone="primary"
+        tone="widePrimary"
         accessibilityLabel={primaryAction.label}
         onPress={primaryAction.onPress}
         style={[styles.primaryButton, { height }]}

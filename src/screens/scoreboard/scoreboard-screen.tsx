@@ -15,7 +15,6 @@ import { PanelLayout } from '@/components/panel/panel-layout';
 import { ProGate } from '@/components/pro-gate';
 import { goBack } from '@/components/sheet/sheet';
 import { useSnackbar } from '@/components/snackbar';
-import type { ScoreboardUpdate } from '@/db/repositories/scoreboard';
 import { ATHLETES } from '@/domain/competition';
 import {
   addScoreEvent,
@@ -26,6 +25,7 @@ import {
   pauseClock,
   type Scoreboard,
   scoreboardSchema,
+  type ScoreboardUpdate,
   type ScoreEvent,
   startClock,
   undoScoreEvent,
@@ -127,7 +127,7 @@ function ScoreboardPanel({ stored }: { stored: Scoreboard | null }): ReactNode {
           }}
           onDiscard={() => {
             closeDialog();
-            void discardMatch();
+            discardMatch();
           }}
           onClose={closeDialog}
         />

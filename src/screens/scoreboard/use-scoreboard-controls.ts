@@ -1,22 +1,19 @@
 import { useSnackbar } from '@/components/snackbar';
 import type { Transaction } from '@/db/database';
 import { setLocalValue } from '@/db/local-values';
-import {
-  saveScoreboardMatch,
-  SCOREBOARD,
-  type ScoreboardUpdate,
-  updateScoreboard,
-} from '@/db/repositories/scoreboard';
+import { saveScoreboardMatch, SCOREBOARD } from '@/db/repositories/scoreboard';
 import {
   createScoreboard,
   getDefaultMatchDuration,
   type Scoreboard,
+  type ScoreboardUpdate,
   selectScoreboard,
 } from '@/domain/scoreboard';
 import type { ResultFormValues } from '@/domain/scoreboard-result';
-import { useDraftStore } from '@/hooks/app-context';
+import { describeWriteError } from '@/domain/user-error';
+import { useDraftStore, useServices } from '@/hooks/app-context';
+import { useOptimisticUpdate } from '@/hooks/use-database-query';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { useWrite } from '@/hooks/use-write';
 
 import { RESULT_DRAFT_KEY } from './save-match-dialog';
 
@@ -27,47 +24,53 @@ type ScoreboardControls = {
   /** Saves the result and clears the scoreboard for the next match. */
   saveMatch: (transaction: Transaction, values: ResultFormValues) => Promise<void>;
   /** Clears the scoreboard, and offers Undo. */
-  discardMatch: () => Promise<void>;
+  discardMatch: () => void;
 };
 
 export function useScoreboardControls(stored: Scoreboard | null): ScoreboardControls {
   const profile = useActiveProfile();
   const drafts = useDraftStore();
-  const write = useWrite();
+  const { getNow } = useServices();
+  const updateStored = useOptimisticUpdate(SCOREBOARD);
   const showSnackbar = useSnackbar();
   const blank = createScoreboard(profile.id, getDefaultMatchDuration(profile.belt));
   const scoreboard = selectScoreboard(stored, blank);
+  // A chosen duration carries over to the next match. The default one goes on following the belt.
+  const nextMatch =
+    scoreboard.durationMin === blank.durationMin
+      ? null
+      : createScoreboard(scoreboard.profileId, scoreboard.durationMin);
 
-  /** Keeps a chosen duration for the next match. The default one goes on following the belt. */
-  function clearScoreboard(transaction: Transaction): Promise<void> {
-    const { profileId, durationMin } = scoreboard;
-    const isDefault = durationMin === blank.durationMin;
-    const next = isDefault ? null : createScoreboard(profileId, durationMin);
-    return setLocalValue(transaction, SCOREBOARD, next);
+  function showError(error: unknown): void {
+    showSnackbar({ message: describeWriteError(error) });
   }
 
-  function restoreScoreboard(): void {
-    void write((transaction) => setLocalValue(transaction, SCOREBOARD, scoreboard));
+  /** Starts from the latest value, so that presses between two renders all count. */
+  function applyUpdate(update: ScoreboardUpdate): void {
+    updateStored((latest) =>
+      update(latest?.profileId === scoreboard.profileId ? latest : scoreboard, getNow()),
+    ).catch(showError);
+  }
+
+  function discardMatch(): void {
+    showSnackbar({
+      message: 'Match discarded',
+      action: { label: 'Undo', onPress: () => applyUpdate(() => scoreboard) },
+    });
+    updateStored(() => nextMatch)
+      .then(() => drafts.discardDraft(RESULT_DRAFT_KEY))
+      .catch(showError);
   }
 
   return {
     scoreboard,
-    applyUpdate: (update) =>
-      void write((transaction) => updateScoreboard(transaction, blank, update)),
+    applyUpdate,
+    discardMatch,
     saveOpponent: (transaction, opponent) =>
-      updateScoreboard(transaction, blank, (current) => ({ ...current, opponent })),
+      setLocalValue(transaction, SCOREBOARD, { ...scoreboard, opponent }),
     async saveMatch(transaction, values) {
       await saveScoreboardMatch(transaction, scoreboard, values);
-      await clearScoreboard(transaction);
-    },
-    async discardMatch() {
-      if (await write(clearScoreboard)) {
-        showSnackbar({
-          message: 'Match discarded',
-          action: { label: 'Undo', onPress: restoreScoreboard },
-        });
-        await drafts.discardDraft(RESULT_DRAFT_KEY);
-      }
+      await setLocalValue(transaction, SCOREBOARD, nextMatch);
     },
   };
 }

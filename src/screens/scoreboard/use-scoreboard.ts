@@ -1,15 +1,18 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getScoreboard } from '@/db/repositories/scoreboard';
+import { SCOREBOARD } from '@/db/repositories/scoreboard';
 import type { Scoreboard } from '@/domain/scoreboard';
 import { useServices } from '@/hooks/app-context';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useLocalValue } from '@/hooks/use-database-query';
+import { useProfileState } from '@/hooks/use-profiles';
 
 const CLOCK_POLL_INTERVAL_MS = 50;
 
-/** Returns undefined until the scoreboard is read, and null when none is stored. */
+/** Returns undefined until the scoreboard is read, and null with none or one of a deleted profile. */
 export function useStoredScoreboard(): Scoreboard | null | undefined {
-  return useDatabaseQuery(['scoreboard'], getScoreboard);
+  const scoreboard = useLocalValue(SCOREBOARD);
+  const { profiles } = useProfileState();
+  return scoreboard && (profiles.some(({ id }) => id === scoreboard.profileId) ? scoreboard : null);
 }
 
 /** Returns `select(scoreboard, now)`, and renders again when the running clock changes it. */
