@@ -95,7 +95,7 @@ export function useLocalValue<Value>(localValue: LocalValue<Value>): Value | nul
   );
 }
 
-type UpdateLocalValue<Value> = (update: (current: Value | null) => Value) => Promise<void>;
+type UpdateLocalValue<Value> = (update: (current: Value | null) => Value | null) => Promise<void>;
 
 /**
  * Returns a function that shows a change at once and then stores it, without refetching other
