@@ -28,7 +28,7 @@ test('the guide and the glossary', async ({ page }) => {
   await captureScreen(page, 'glossary-term');
   await press(page, 'Back');
   await press(page, 'By position');
-  await page.getByLabel('Search techniques and terms').fill('triang');
+  await page.getByLabel('Technique or term').fill('triang');
   await getControl(page, /^Arm triangle/)
     .locator('path[fill-rule]')
     .first()

@@ -19,7 +19,9 @@ async function openAsPro(page: Page, path: string): Promise<void> {
 }
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+  await page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test('game plans', async ({ page }) => {
@@ -76,4 +78,6 @@ test('statistics', async ({ page }) => {
   await captureScreen(page, 'statistics-taps');
   await scrollToHeading(page, 'Effort');
   await captureScreen(page, 'statistics-effort');
+  await scrollToHeading(page, 'Most drilled');
+  await captureScreen(page, 'statistics-drilling');
 });

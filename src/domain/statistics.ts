@@ -5,12 +5,13 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { type Belt, BELTS } from './belt';
 import { createRange, groupItems } from './collections';
 import { type LocalDate, parseLocalDate, toLocalDate } from './local-date';
+import { sumTapRecords, type TrendRange } from './partner-trend';
+import { sumTraining } from './rank-history';
 import type { TapRecord } from './records/round';
 import { MAX_EFFORT } from './records/session';
 
-/** A number of calendar months that ends with the current one, or the whole log. */
-export const STATISTICS_PERIODS = [3, 12, 'all'] as const;
-export type StatisticsPeriod = (typeof STATISTICS_PERIODS)[number];
+/** Calendar months, including the current one. */
+const PERIOD_MONTH_COUNTS = { '3 months': 3, '1 year': 12 };
 
 /** A longer span is charted by year. */
 const MAX_MONTH_BUCKET_COUNT = 24;
@@ -42,39 +43,30 @@ export type TrainingStatistics = {
 };
 
 /** Returns the first date of `period`, or null for the whole log. */
-export function getPeriodStart(period: StatisticsPeriod, today: LocalDate): LocalDate | null {
-  return period === 'all'
+export function getPeriodStart(period: TrendRange, today: LocalDate): LocalDate | null {
+  return period === 'All'
     ? null
-    : toLocalDate(addMonths(startOfMonth(parseLocalDate(today)), 1 - period));
+    : toLocalDate(addMonths(startOfMonth(parseLocalDate(today)), 1 - PERIOD_MONTH_COUNTS[period]));
 }
 
 export function getTapsPerRound(tapCount: number, roundCount: number): number {
   return roundCount === 0 ? 0 : tapCount / roundCount;
 }
 
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}
-
-function sumRoundTotals(totals: readonly RoundTotal[]): TapRecord {
-  return {
-    roundCount: sumBy(totals, ({ roundCount }) => roundCount),
-    tapsGiven: sumBy(totals, ({ tapsGiven }) => tapsGiven),
-    tapsReceived: sumBy(totals, ({ tapsReceived }) => tapsReceived),
-  };
-}
-
 function summarizeTotals(
   sessionTotals: readonly SessionTotal[],
   roundTotals: readonly RoundTotal[],
 ): TrainingSummary {
-  const sessionCount = sumBy(sessionTotals, (total) => total.sessionCount);
-  const effortSum = sumBy(sessionTotals, (total) => total.effort * total.sessionCount);
+  const { sessionCount, minutes } = sumTraining(sessionTotals);
+  const effortSum = sessionTotals.reduce(
+    (sum, total) => sum + total.effort * total.sessionCount,
+    0,
+  );
   return {
     sessionCount,
-    minutes: sumBy(sessionTotals, ({ minutes }) => minutes),
+    minutes,
     averageEffort: sessionCount === 0 ? null : effortSum / sessionCount,
-    ...sumRoundTotals(roundTotals),
+    ...sumTapRecords(roundTotals),
   };
 }
 
@@ -115,11 +107,11 @@ export function calculateStatistics({
     })),
     effortCounts: createRange(1, MAX_EFFORT).map((effort) => ({
       effort,
-      sessionCount: sumBy(sessionsByEffort.get(effort) ?? [], (total) => total.sessionCount),
+      sessionCount: sumTraining(sessionsByEffort.get(effort) ?? []).sessionCount,
     })),
     beltRecords: BELTS.filter((belt) => roundsByBelt.has(belt)).map((belt) => ({
       belt,
-      ...sumRoundTotals(roundsByBelt.get(belt) ?? []),
+      ...sumTapRecords(roundsByBelt.get(belt) ?? []),
     })),
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -24,7 +24,7 @@ export type PanZoomControls = {
   /** Has no area until the first layout. */
   viewport: Size;
   pinchGesture: PinchGesture;
-  /** Fits the content on the first layout, and keeps the same centre on later ones. */
+  /** Fits `initialBounds` when the width changes, and keeps the centre when only the height does. */
   setViewport: (event: LayoutChangeEvent) => void;
   /** A worklet. `offset` is in viewport points. */
   panBy: (offset: Point) => void;
@@ -36,9 +36,15 @@ export type PanZoomControls = {
 };
 
 /** The pan and zoom state of a `PanZoomView`. Gestures change it on the UI thread. */
-export function usePanZoom(contentBounds: Rectangle, limits: ScaleLimits): PanZoomControls {
+export function usePanZoom(
+  contentBounds: Rectangle,
+  limits: ScaleLimits,
+  initialBounds = contentBounds,
+): PanZoomControls {
   const camera = useSharedValue<Camera>({ x: 0, y: 0, scale: 1 });
   const [viewport, setViewportSize] = useState<Size>({ width: 0, height: 0 });
+  // Two layouts can arrive before the next render.
+  const lastLayout = useRef(viewport);
 
   function setViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const { width, height } = layout;
@@ -48,10 +54,11 @@ export function usePanZoom(contentBounds: Rectangle, limits: ScaleLimits): PanZo
     }
     const { x, y, scale } = camera.get();
     camera.set(
-      viewport.width === 0
-        ? fitCamera(contentBounds, { width, height }, limits.minScale)
-        : { x: x + (width - viewport.width) / 2, y: y + (height - viewport.height) / 2, scale },
+      width === lastLayout.current.width
+        ? { x, y: y + (height - lastLayout.current.height) / 2, scale }
+        : fitCamera(initialBounds, { width, height }, limits.minScale),
     );
+    lastLayout.current = { width, height };
     setViewportSize({ width, height });
   }
 

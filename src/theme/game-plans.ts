@@ -3,6 +3,6 @@ export const flowchartSizes = {
   gridPitch: 24,
   labelWidth: 116,
   labelHeight: 44,
-  nodeDrawingWidth: 104,
+  nodeDrawingWidth: 98,
   dialogDrawingWidth: 220,
 } as const;

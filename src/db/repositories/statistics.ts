@@ -1,13 +1,9 @@
 import { and, count, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/local-date';
+import type { TrendRange } from '@/domain/partner-trend';
 import type { SessionKind } from '@/domain/records/session';
-import {
-  calculateStatistics,
-  getPeriodStart,
-  type StatisticsPeriod,
-  type TrainingStatistics,
-} from '@/domain/statistics';
+import { calculateStatistics, getPeriodStart, type TrainingStatistics } from '@/domain/statistics';
 
 import type { Reader } from '../database';
 import { rounds, sessions, techniqueTags } from '../schema/records';
@@ -17,7 +13,7 @@ const RANKED_TECHNIQUE_COUNT = 5;
 export type StatisticsFilter = {
   profileId: string;
   today: LocalDate;
-  period: StatisticsPeriod;
+  period: TrendRange;
   /** Null for both kinds. */
   kind: SessionKind | null;
 };

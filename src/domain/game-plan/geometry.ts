@@ -9,7 +9,11 @@ export const ROW_GAP = 76;
 
 /** How far an arrow that points upwards swings out beside its nodes. */
 const LOOP_OFFSET = 56;
-const BOUNDS_MARGIN = 20;
+const VERTICAL_MARGIN = 20;
+/** Leaves room for an arrow that points upwards. */
+const HORIZONTAL_MARGIN = 44;
+/** The largest plan whose labels can be read when it is fitted to a phone. */
+const MAX_READABLE_SIZE = { width: 760, height: 1000 };
 const ARROWHEAD_LENGTH = 9;
 const ARROWHEAD_HALF_WIDTH = 5.5;
 /** Nearer the target, the labels of arrows that share a source are further apart. */
@@ -33,11 +37,28 @@ export function getNodeRectangle({ x, y }: Point): Rectangle {
 /** Returns the rectangle around `nodes`, with a margin. */
 export function getGraphBounds(nodes: readonly Point[]): Rectangle {
   const origins = nodes.length > 0 ? nodes : [{ x: 0, y: 0 }];
-  const left = Math.min(...origins.map(({ x }) => x)) - BOUNDS_MARGIN;
-  const top = Math.min(...origins.map(({ y }) => y)) - BOUNDS_MARGIN;
-  const right = Math.max(...origins.map(({ x }) => x)) + NODE_WIDTH + BOUNDS_MARGIN;
-  const bottom = Math.max(...origins.map(({ y }) => y)) + NODE_HEIGHT + BOUNDS_MARGIN;
+  const left = Math.min(...origins.map(({ x }) => x)) - HORIZONTAL_MARGIN;
+  const top = Math.min(...origins.map(({ y }) => y)) - VERTICAL_MARGIN;
+  const right = Math.max(...origins.map(({ x }) => x)) + NODE_WIDTH + HORIZONTAL_MARGIN;
+  const bottom = Math.max(...origins.map(({ y }) => y)) + NODE_HEIGHT + VERTICAL_MARGIN;
   return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns all of a small plan. A large one would be unreadable, so it opens at its first node. */
+export function getInitialBounds(nodes: readonly Point[]): Rectangle {
+  const bounds = getGraphBounds(nodes);
+  const [first] = nodes;
+  if (
+    !first ||
+    (bounds.width <= MAX_READABLE_SIZE.width && bounds.height <= MAX_READABLE_SIZE.height)
+  ) {
+    return bounds;
+  }
+  const columnPitch = NODE_WIDTH + COLUMN_GAP;
+  return getGraphBounds([
+    { x: first.x - columnPitch, y: first.y },
+    { x: first.x + columnPitch, y: first.y + 2 * (NODE_HEIGHT + ROW_GAP) },
+  ]);
 }
 
 /** Returns the id of the topmost node at `point`, or null. Later nodes are drawn on top. */

@@ -60,8 +60,7 @@ export const NodeView = memo(function NodeView({
     >
       {source && <Thumbnail source={source} width={flowchartSizes.nodeDrawingWidth} />}
       <AppText
-        variant={source ? 'caption' : 'control'}
-        color="text"
+        variant="control"
         isCentered
         allowFontScaling={false}
         numberOfLines={source ? 2 : 5}
@@ -107,16 +106,14 @@ type ArrowsProps = OriginsProp & { edges: readonly GamePlanEdge[]; camera: Share
  */
 export function Arrows({ edges, origins, camera }: ArrowsProps): ReactNode {
   const paths = useDerivedValue(() => buildArrowPaths(origins.get(), edges, camera.get()));
-  const lineProps = useAnimatedProps(() => ({ d: paths.get().lines }));
+  const lineProps = useAnimatedProps(() => ({
+    d: paths.get().lines,
+    strokeWidth: Math.max(sizes.hairline, flowchartSizes.arrowWidth * camera.get().scale),
+  }));
   const arrowheadProps = useAnimatedProps(() => ({ d: paths.get().arrowheads }));
   return (
     <Svg width="100%" height="100%">
-      <AnimatedPath
-        animatedProps={lineProps}
-        fill="none"
-        stroke={colors.displaySecondary}
-        strokeWidth={flowchartSizes.arrowWidth}
-      />
+      <AnimatedPath animatedProps={lineProps} fill="none" stroke={colors.displaySecondary} />
       <AnimatedPath animatedProps={arrowheadProps} fill={colors.displaySecondary} />
     </Svg>
   );
@@ -136,7 +133,7 @@ const styles = StyleSheet.create({
   },
   position: { borderColor: colors.controlInactive, backgroundColor: colors.control },
   selected: { borderColor: colors.accent },
-  nodeText: { maxWidth: '100%', paddingHorizontal: spacing.sm },
+  nodeText: { maxWidth: '100%', paddingHorizontal: spacing.xs },
   labelAnchor: {
     position: 'absolute',
     left: -flowchartSizes.labelWidth / 2,

@@ -121,7 +121,7 @@ export function Flowchart({
     });
 
   return (
-    <View style={styles.chart}>
+    <View testID="fixed-size-text" style={styles.chart}>
       <GridPattern shape="dots" pitch={flowchartSizes.gridPitch} color={colors.separator} />
       <PanZoomView
         controls={controls}

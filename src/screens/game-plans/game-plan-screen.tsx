@@ -15,7 +15,7 @@ import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
 import { SegmentedControl } from '@/components/sheet/segmented-control';
 import { Sheet } from '@/components/sheet/sheet';
 import { getRecord } from '@/db/records';
-import { getGraphBounds, getNodeRectangle } from '@/domain/game-plan/geometry';
+import { getGraphBounds, getInitialBounds, getNodeRectangle } from '@/domain/game-plan/geometry';
 import { createOutline, findNode, updateNode } from '@/domain/game-plan/graph';
 import { arrangeGraph } from '@/domain/game-plan/layout';
 import type { GamePlan, GamePlanEdge, GamePlanNode } from '@/domain/records/game-plan';
@@ -34,14 +34,18 @@ import { PlanOutline } from './plan-outline';
 import { usePlanEditor } from './use-plan-editor';
 
 const VIEWS = ['Chart', 'Outline'] as const;
-const SCALE_LIMITS = { minScale: 0.08, maxScale: 1.5 };
+const SCALE_LIMITS = { minScale: 0.04, maxScale: 1.5 };
 /** The scale at which a new step is shown: it leaves its neighbours in view. */
 const NEW_NODE_SCALE = 0.9;
 
 function PlanSheet({ plan }: { plan: GamePlan }): ReactNode {
   const isPro = useProAccess();
   const editor = usePlanEditor(plan.id);
-  const controls = usePanZoom(getGraphBounds(plan.nodes), SCALE_LIMITS);
+  const controls = usePanZoom(
+    getGraphBounds(plan.nodes),
+    SCALE_LIMITS,
+    getInitialBounds(plan.nodes),
+  );
   const [view, setView] = useState<(typeof VIEWS)[number]>('Chart');
   const [dialog, setDialog] = useState<EditorDialog | null>(null);
   const [selectedNodeId, setSelectedNodeId] = useState<string | null>(null);

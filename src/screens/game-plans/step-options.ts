@@ -40,21 +40,28 @@ function createExistingOption(node: GamePlanNode): StepOption {
   return { key: node.id, content: node, subtitle, aliases: [], existingNodeId: node.id };
 }
 
-/** Suggests what can follow `parent`, less the steps that already follow it. */
+function isSameContent(left: NodeContent, right: NodeContent): boolean {
+  return (
+    left.techniqueKey === right.techniqueKey &&
+    left.position?.key === right.position?.key &&
+    left.position?.role === right.position?.role
+  );
+}
+
+/** Suggests what can follow `parent`. A suggestion that the plan already has reuses its node. */
 function listSuggestions(graph: Graph, parent: GamePlanNode): StepOption[] {
   const endPosition = findCoreTechnique(parent.techniqueKey)?.end;
   const options = [
     ...listNextTechniques(parent).map(createTechniqueOption),
     ...(endPosition ? [createPositionOption(createPositionContent(endPosition))] : []),
   ];
-  const children = graph.nodes.filter(({ id }) =>
-    graph.edges.some(({ from, to }) => from === parent.id && to === id),
-  );
-  return options.filter(({ content: { techniqueKey, label } }) =>
-    children.every((child) =>
-      techniqueKey ? child.techniqueKey !== techniqueKey : child.label !== label,
-    ),
-  );
+  return options.flatMap((option) => {
+    const node = graph.nodes.find((candidate) => isSameContent(candidate, option.content));
+    if (!node) {
+      return option;
+    }
+    return canConnect(graph, { from: parent.id, to: node.id }) ? createExistingOption(node) : [];
+  });
 }
 
 type StepOptionsRequest = {

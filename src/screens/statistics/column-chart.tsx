@@ -116,6 +116,7 @@ export function ColumnChart({
   return (
     <DotMatrixDisplay
       isOnDark
+      testID="fixed-size-text"
       accessible
       role="img"
       aria-label={accessibilityLabel}

@@ -8,22 +8,21 @@ import { SegmentedControl } from '@/components/sheet/segmented-control';
 import { Sheet } from '@/components/sheet/sheet';
 import { getStatistics } from '@/db/repositories/statistics';
 import { KIND_LABELS } from '@/domain/format';
+import { TREND_RANGES, type TrendRange } from '@/domain/partner-trend';
 import { SESSION_KINDS } from '@/domain/records/session';
-import { STATISTICS_PERIODS, type StatisticsPeriod } from '@/domain/statistics';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
 
 import { DrillingSection, EffortSection, TapsSection, VolumeSection } from './statistics-sections';
 
-const PERIOD_LABELS: Record<StatisticsPeriod, string> = { 3: '3 months', 12: '1 year', all: 'All' };
 const KIND_FILTERS = ['both', ...SESSION_KINDS] as const;
 const KIND_FILTER_LABELS = { both: 'Both', ...KIND_LABELS };
 
 function StatisticsSheet(): ReactNode {
   const profileId = useActiveProfile().id;
   const today = useToday();
-  const [period, setPeriod] = useState<StatisticsPeriod>(12);
+  const [period, setPeriod] = useState<TrendRange>('1 year');
   const [kindFilter, setKindFilter] = useState<(typeof KIND_FILTERS)[number]>('both');
   const filter = { profileId, today, period, kind: kindFilter === 'both' ? null : kindFilter };
   const statistics = useDatabaseQuery(
@@ -36,9 +35,9 @@ function StatisticsSheet(): ReactNode {
     <Sheet title="Statistics" subtitle={useProfileLabel(profileId)}>
       <SegmentedControl
         label="Period"
-        options={STATISTICS_PERIODS}
+        options={TREND_RANGES}
         value={period}
-        formatOption={(option) => PERIOD_LABELS[option]}
+        formatOption={String}
         onChange={setPeriod}
       />
       <SegmentedControl

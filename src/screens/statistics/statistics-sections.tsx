@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { BeltBar } from '@/components/belt-bar';
-import { LineChart } from '@/components/charts/line-chart';
 import { RankedBarList } from '@/components/charts/ranked-bar-list';
 import { Card, RowCard } from '@/components/sheet/card';
 import { ListRow } from '@/components/sheet/list-row';
@@ -107,28 +106,24 @@ export function VolumeSection({ statistics }: SectionProps): ReactNode {
 
 export function EffortSection({ statistics }: SectionProps): ReactNode {
   const { summary, effortCounts, bucketUnit } = statistics;
-  const title = `Average by ${bucketUnit}`;
+  const title = `Effort by ${bucketUnit}`;
   const columns = createColumns(statistics, ({ averageEffort }) => ({ value: averageEffort ?? 0 }));
-  const hasSessions = ({ value }: Column): boolean => value > 0;
+  const average = `${formatTenths(summary.averageEffort ?? 0)} of ${MAX_EFFORT}`;
   return (
     <>
-      <SectionLabel
-        title="Effort"
-        value={`${formatTenths(summary.averageEffort ?? 0)} of ${MAX_EFFORT}`}
-      />
-      <LineChart
+      <SectionLabel title="Effort" />
+      <Card>
+        <StatisticsRow statistics={[{ value: average, label: 'Average effort' }]} />
+      </Card>
+      <ColumnChart
         title={title}
-        accessibilityLabel={describeChart(
-          `Effort. ${title}`,
-          columns.filter(hasSessions),
-          ({ value }) => formatTenths(value),
+        accessibilityLabel={describeChart(title, columns, ({ value }) =>
+          value > 0 ? formatTenths(value) : 'no sessions',
         )}
-        points={columns.flatMap((column, x) => (hasSessions(column) ? { x, y: column.value } : []))}
-        xRange={[0, columns.length - 1]}
-        yRange={[1, MAX_EFFORT]}
-        baseline={{ y: 2, label: formatEffort(2) }}
-        xLabels={[columns[0]?.name ?? '', columns.at(-1)?.name ?? '']}
+        columns={columns}
+        formatValue={formatTenths}
       />
+      <SectionLabel title="Sessions by effort" />
       <RankedBarList
         bars={effortCounts.map(({ effort, sessionCount }) => ({
           key: String(effort),

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet/sheet';
 import { SearchField } from '@/components/sheet/text-field';
 import { listDrilledCoreKeys } from '@/db/repositories/menu';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useActiveProfile } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
 import { SectionList } from '@/screens/shared/section-list';
@@ -31,10 +32,10 @@ const VIEW_LABELS: Record<GuideView, string> = {
   glossary: 'Glossary',
 };
 
-function renderGuideItem(item: GuideItem): ReactNode {
+function renderGuideItem(item: GuideItem, columnCount: number): ReactNode {
   switch (item.type) {
     case 'tiles':
-      return <TechniqueTiles tiles={item.tiles} />;
+      return <TechniqueTiles tiles={item.tiles} columnCount={columnCount} />;
     case 'technique':
       return <TechniqueRow technique={item.technique} />;
     case 'term':
@@ -55,28 +56,25 @@ export function GuideScreen(): ReactNode {
   const drilledKeys = useDatabaseQuery(['drilledCoreKeys', profileId], (reader) =>
     listDrilledCoreKeys(reader, profileId),
   );
+  const columnCount = useLargeText() ? 1 : 2;
   const [view, setView] = useState<GuideView>('category');
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
 
-  const options = { view, catalog, drilledKeys: drilledKeys ?? [] };
+  const options = { view, catalog, columnCount, drilledKeys: drilledKeys ?? [] };
   const sections = query ? listSearchSections(query, options) : listGuideSections(options);
 
   return (
     <Sheet title="Techniques" isScrollable={false}>
       <View style={styles.search}>
-        <SearchField
-          label="Search techniques and terms"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Technique or term" value={searchText} onChangeText={setSearchText} />
       </View>
       {drilledKeys && (
         <SectionList
           // Results start at the top, wherever the full list was scrolled to.
           key={query ? 'results' : 'all'}
           sections={sections}
-          renderItem={renderGuideItem}
+          renderItem={(item) => renderGuideItem(item, columnCount)}
           isCardRow={({ type }) => type !== 'tiles'}
           ListHeaderComponent={
             query ? null : (

@@ -10,8 +10,6 @@ import { groupItems, splitIntoChunks } from '@/domain/collections';
 import { type CoreTechnique, type Technique, TECHNIQUE_CATEGORY_LABELS } from '@/domain/technique';
 import type { ListSection } from '@/screens/shared/section-list';
 
-export const TILES_PER_ROW = 2;
-
 export const GUIDE_VIEWS = ['category', 'position', 'glossary'] as const;
 export type GuideView = (typeof GUIDE_VIEWS)[number];
 
@@ -25,6 +23,14 @@ export type GuideItem = { key: string } & (
 
 type GuideSection = ListSection<GuideItem>;
 
+type GuideOptions = {
+  view: GuideView;
+  catalog: TechniqueCatalog;
+  drilledKeys: readonly string[];
+  /** The number of tiles in a row. */
+  columnCount: number;
+};
+
 type DescribeTechnique = (technique: CoreTechnique) => string;
 
 const formatCategory: DescribeTechnique = ({ category }) => TECHNIQUE_CATEGORY_LABELS[category];
@@ -34,7 +40,7 @@ function createTileSection(
   title: string,
   techniques: readonly CoreTechnique[],
   getSubtitle: DescribeTechnique,
-  drilledKeys: readonly string[],
+  { drilledKeys, columnCount }: GuideOptions,
 ): GuideSection {
   const tiles = techniques.map((technique) => ({
     technique,
@@ -44,7 +50,7 @@ function createTileSection(
   return {
     title,
     value: `${tiles.filter(({ isDrilled }) => isDrilled).length}/${tiles.length} drilled`,
-    items: splitIntoChunks(tiles, TILES_PER_ROW).map((rowTiles) => ({
+    items: splitIntoChunks(tiles, columnCount).map((rowTiles) => ({
       type: 'tiles',
       key: rowTiles.map(({ technique }) => technique.key).join(),
       tiles: rowTiles,
@@ -81,13 +87,8 @@ function listGlossarySections(): GuideSection[] {
   ];
 }
 
-type GuideOptions = {
-  view: GuideView;
-  catalog: TechniqueCatalog;
-  drilledKeys: readonly string[];
-};
-
-export function listGuideSections({ view, catalog, drilledKeys }: GuideOptions): GuideSection[] {
+export function listGuideSections(options: GuideOptions): GuideSection[] {
+  const { view, catalog } = options;
   if (view === 'glossary') {
     return listGlossarySections();
   }
@@ -102,20 +103,18 @@ export function listGuideSections({ view, catalog, drilledKeys }: GuideOptions):
   );
   return [
     ...groups.map(([title, techniques]) =>
-      createTileSection(title, techniques, getSubtitle, drilledKeys),
+      createTileSection(title, techniques, getSubtitle, options),
     ),
     createTechniqueSection('Your techniques', customTechniques),
   ];
 }
 
 /** Searches every technique and term. The results of the current `view` come first. */
-export function listSearchSections(
-  query: string,
-  { view, catalog, drilledKeys }: GuideOptions,
-): GuideSection[] {
+export function listSearchSections(query: string, options: GuideOptions): GuideSection[] {
+  const { view, catalog } = options;
   const otherTechniques = [...catalog.values()].filter(({ key }) => !findCoreTechnique(key));
   const techniqueSections = [
-    createTileSection('Guide', searchTechniques(CORE_TECHNIQUES, query), formatStart, drilledKeys),
+    createTileSection('Guide', searchTechniques(CORE_TECHNIQUES, query), formatStart, options),
     createTechniqueSection('Other techniques', searchTechniques(otherTechniques, query)),
   ];
   const termSection = createTermSection('Glossary', searchGlossary(query));

@@ -7,7 +7,7 @@ import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { colors, radii, sizes, spacing } from '@/theme';
 
-import { type Tile, TILES_PER_ROW } from './guide-sections';
+import type { Tile } from './guide-sections';
 import { openTechnique } from './technique-rows';
 import { Thumbnail } from './thumbnail';
 
@@ -33,10 +33,12 @@ function TechniqueTile({ tile }: { tile: Tile }): ReactNode {
   );
 }
 
-export function TechniqueTiles({ tiles }: { tiles: readonly Tile[] }): ReactNode {
+type TechniqueTilesProps = { tiles: readonly Tile[]; columnCount: number };
+
+export function TechniqueTiles({ tiles, columnCount }: TechniqueTilesProps): ReactNode {
   return (
     <View style={styles.row}>
-      {Array.from({ length: TILES_PER_ROW }, (_, index) => (
+      {Array.from({ length: columnCount }, (_, index) => (
         <View key={index} style={styles.column}>
           {tiles[index] && <TechniqueTile tile={tiles[index]} />}
         </View>
