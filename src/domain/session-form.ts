@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MS_PER_MINUTE } from './countdown';
 import { addLocalDays, type LocalDate, toLocalDate, toStartMinute } from './local-date';
 import { roundResultSchema } from './records/round';
 import { type Session, sessionSchema, tagSelectionSchema } from './records/session';
@@ -32,7 +33,6 @@ export function createSessionFormSchema(
 
 const FIRST_SESSION_DURATION_MIN = 60;
 const FIRST_SESSION_EFFORT = 3;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 type NewSessionOptions = {
   id: string;
@@ -50,7 +50,7 @@ export function createSessionFormValues({
   template,
 }: NewSessionOptions): SessionFormValues {
   const today = toLocalDate(now);
-  const assumedStart = now - FIRST_SESSION_DURATION_MIN * MILLISECONDS_PER_MINUTE;
+  const assumedStart = now - FIRST_SESSION_DURATION_MIN * MS_PER_MINUTE;
   const assumedStartMinute = toLocalDate(assumedStart) === today ? toStartMinute(assumedStart) : 0;
   return {
     id,

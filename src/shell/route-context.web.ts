@@ -3,7 +3,12 @@ type RouteContext = ReturnType<typeof require.context>;
 // In an export, the root layout and Home are in the entry bundle, and every other route is a chunk.
 // The router reads the root layout's `anchor` setting only from a module that is already loaded.
 const entryRoutes = require.context('../app', false, /^\.\/(_layout|index)\.tsx$/);
-const lazyRoutes = require.context('../app', true, /\.tsx$/, process.env.EXPO_ROUTER_IMPORT_MODE);
+const lazyRoutes = require.context(
+  '../app',
+  true,
+  /\.tsx$/,
+  process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy',
+);
 
 const loadedRoutes = new Map<string, unknown>(
   entryRoutes.keys().map((key) => [key, entryRoutes(key)]),
