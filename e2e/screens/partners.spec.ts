@@ -29,6 +29,10 @@ test('partners and their records', async ({ page }) => {
   await setSubscription(page, 'pro');
   await getControl(page, '1 year').waitFor();
   await captureScreen(page, 'partner');
+  await press(page, 'More');
+  await press(page, 'Merge a duplicate');
+  await press(page, /^Amara/);
+  await captureScreen(page, 'partner-merge');
 });
 
 test('cards and the scanner', async ({ page }) => {
@@ -43,7 +47,10 @@ test('cards and the scanner', async ({ page }) => {
   await press(page, 'Purple belt');
   await captureScreen(page, 'partner-form');
   await press(page, 'Save');
-  await getControl(page, /^Maria/).waitFor();
+  await press(page, /^Maria/);
+  await page.getByText(/^No rounds with/).waitFor();
+  await captureScreen(page, 'partner-no-rounds');
+  await press(page, 'Back');
   await press(page, 'My card');
   const cardImage = await page.getByRole('img', { name: /^QR code/ }).screenshot();
   await captureScreen(page, 'my-card');

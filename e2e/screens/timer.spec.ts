@@ -33,6 +33,7 @@ test('a class on the timer', async ({ page }) => {
   await captureScreen(page, 'home-timer');
   await press(page, /^Timer paused/);
   await press(page, 'End timer');
+  await captureScreen(page, 'timer-end');
   await press(page, 'End and log session');
   await getControl(page, 'Save').waitFor();
   await captureScreen(page, 'timer-log');

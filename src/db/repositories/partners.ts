@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { type Belt, BELTS, compareRanks } from '@/domain/belt';
 import type { DailyTapRecord } from '@/domain/partner-trend';
@@ -62,11 +62,15 @@ export type BeltRecord = TapRecord & { belt: Belt };
 
 /** Groups the profile's rounds by the belt that the partner then wore, in rank order. */
 export async function listBeltRecords({ orm }: Reader, profileId: string): Promise<BeltRecord[]> {
+  // SQLite sorts the ids of an IN subquery, so it reads the rounds' index in order.
+  const sessionIds = orm
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.profileId, profileId));
   const rows = await orm
     .select({ belt: rounds.partnerBelt, ...TAP_RECORD_COLUMNS })
-    .from(sessions)
-    .crossJoin(rounds)
-    .where(buildSessionJoin(profileId))
+    .from(rounds)
+    .where(inArray(rounds.sessionId, sessionIds))
     .groupBy(rounds.partnerBelt);
   return rows.sort((left, right) => BELTS.indexOf(left.belt) - BELTS.indexOf(right.belt));
 }

@@ -36,17 +36,6 @@ export function MyCardScreen(): ReactNode {
       }
     >
       <View style={styles.card}>
-        <View style={styles.holder}>
-          <AppText variant="question" color="onMainButton" isCentered>
-            {profile.name}
-          </AppText>
-          <AppText variant="control" color="panelLabel" isCentered>
-            {formatRank(profile)}
-          </AppText>
-        </View>
-        <View style={styles.belt}>
-          <BeltBar belt={profile.belt} stripes={profile.stripes} size="large" />
-        </View>
         <View
           accessible
           role="img"
@@ -61,6 +50,17 @@ export function MyCardScreen(): ReactNode {
             color={qrCodeColors.module}
             backgroundColor={qrCodeColors.background}
           />
+        </View>
+        <View style={styles.belt}>
+          <BeltBar belt={profile.belt} stripes={profile.stripes} size="large" />
+        </View>
+        <View style={styles.holder}>
+          <AppText variant="statistic" color="onMainButton" isCentered>
+            {profile.name}
+          </AppText>
+          <AppText variant="control" color="panelLabel" isCentered>
+            {formatRank(profile)}
+          </AppText>
         </View>
       </View>
       <AppText variant="secondary" isCentered>

@@ -6,6 +6,9 @@ import { formatCount, formatTaps } from '@/domain/format';
 import type { TapRecord } from '@/domain/records/round';
 import { maxFontScales, spacing } from '@/theme';
 
+/** The characters that fit one headline on the narrowest phone. */
+const MAX_HEADLINE_LENGTH = 7;
+
 /** Returns "3 taps given, 2 received, in 4 rounds", for example. */
 export function describeRecord({ tapsGiven, tapsReceived, roundCount }: TapRecord): string {
   return `${formatCount(tapsGiven, 'tap')} given, ${tapsReceived} received, in ${formatCount(roundCount, 'round')}`;
@@ -16,12 +19,16 @@ export function RecordHeading({
   record,
   children,
 }: PropsWithChildren<{ record: TapRecord }>): ReactNode {
+  const taps = formatTaps(record);
   return (
     <View style={styles.heading}>
       <View accessible role="group" aria-label={`Your record: ${describeRecord(record)}`}>
         <AppText variant="secondary">{`Your record, ${formatCount(record.roundCount, 'round')}`}</AppText>
-        <AppText variant="headline" maxFontSizeMultiplier={maxFontScales.panel}>
-          {formatTaps(record)}
+        <AppText
+          variant={taps.length > MAX_HEADLINE_LENGTH ? 'question' : 'headline'}
+          maxFontSizeMultiplier={maxFontScales.panel}
+        >
+          {taps}
         </AppText>
       </View>
       {children ? <View style={styles.details}>{children}</View> : null}

@@ -66,7 +66,7 @@ function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): 
     <View style={styles.countdown}>
       <View style={styles.row}>
         <DisplayText>{isPaused ? label : `Ends ${endTime}`}</DisplayText>
-        <DisplayText color="displaySecondary" style={styles.shrinkable}>
+        <DisplayText color="displaySecondary" adjustsFontSizeToFit style={styles.shrinkable}>
           {formatNextPhase(phases[phaseIndex + 1])}
         </DisplayText>
       </View>
