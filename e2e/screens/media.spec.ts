@@ -100,7 +100,7 @@ test('notebook photos and dictation', async ({ page }) => {
   await press(page, 'Dictate online');
   await page.getByText(/^Keep the elbow/).waitFor();
   await captureScreen(page, 'dictation');
-  await press(page, 'Done');
+  await press(page, 'Stop');
   await expect(page.getByLabel('Text', { exact: true })).toHaveValue(/^Keep the elbow.*away$/);
 
   const photos = await Promise.all(
@@ -115,4 +115,13 @@ test('notebook photos and dictation', async ({ page }) => {
   await press(page, 'Next photo');
   await page.getByText('Photo 2 of 3').waitFor();
   await captureScreen(page, 'photo-viewer');
+
+  const photo = page.getByRole('dialog').getByRole('img', { name: /^Photo/ });
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 5 });
+  await page.mouse.up();
+  await page.getByText('Photo 3 of 3').waitFor();
+  await press(page, 'Zoom');
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(900);
 });

@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Watch from 'lucide-react-native/icons/watch';
 import { type ReactNode, useState } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { ProGate, ReadOnlyNotice } from '@/components/pro-gate';
 import { RowCard } from '@/components/sheet/card';
 import { EmptyState } from '@/components/sheet/empty-state';
@@ -25,6 +26,7 @@ import { useWrite } from '@/hooks/use-write';
 import type { HealthAccess, HealthStore } from '@/services/health/health-store';
 import { listPendingSessions } from '@/sync/health-sync';
 
+import { PulseDisplay } from './pulse-display';
 import { type HealthLink, useHealthAccess, useHealthLink, useHealthProfileId } from './use-health';
 import { WorkoutList } from './workout-list';
 
@@ -32,19 +34,25 @@ const TITLE = PRO_FEATURE_LABELS.health;
 
 function FeatureSummary(): ReactNode {
   return (
-    <RowCard>
-      <ListRow
-        icon={Dumbbell}
-        title="Sessions become workouts"
-        subtitle={`As martial arts, from the last ${HEALTH_WINDOW_DAYS} days on`}
-      />
-      <ListRow
-        icon={HeartPulse}
-        title="Heart rate on each session"
-        subtitle="Average and highest"
-      />
-      <ListRow icon={Watch} title="Watch workouts in one tap" subtitle="Never logged twice" />
-    </RowCard>
+    <>
+      <RowCard>
+        <ListRow
+          icon={Dumbbell}
+          title="Sessions become workouts"
+          subtitle={`New ones, and the last ${HEALTH_WINDOW_DAYS} days`}
+        />
+        <ListRow
+          icon={HeartPulse}
+          title="Heart rate on each session"
+          subtitle="Average and highest"
+        />
+        <ListRow icon={Watch} title="Watch workouts in one tap" subtitle="Never logged twice" />
+      </RowCard>
+      <AppText variant="secondary" isCentered>
+        Heart rates are stored with your sessions, so your backups, exports and cloud sync include
+        them.
+      </AppText>
+    </>
   );
 }
 
@@ -139,7 +147,14 @@ function HealthSheet({ store, profileId, linkState }: HealthSheetProps): ReactNo
       {access && (isStoreMissing || linkState === 'refused') && (
         <AccessNotice store={store} access={access} onOpenSettings={() => settings.mutate()} />
       )}
-      {link && !isStoreMissing ? <WorkoutList {...link} /> : <FeatureSummary />}
+      {link && !isStoreMissing ? (
+        <WorkoutList {...link} />
+      ) : (
+        <>
+          <PulseDisplay caption={linkState === 'on' ? 'Paused' : 'Not linked'} />
+          <FeatureSummary />
+        </>
+      )}
     </Sheet>
   );
 }

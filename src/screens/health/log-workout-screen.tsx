@@ -6,7 +6,7 @@ import { Notice } from '@/components/sheet/notice';
 import { Sheet } from '@/components/sheet/sheet';
 import { getWorkoutSessionValues, saveWorkoutSession } from '@/db/repositories/health';
 import { formatCount } from '@/domain/format';
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/records/session';
+import { MIN_DURATION_MIN } from '@/domain/records/session';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { SessionForm } from '@/screens/sessions/session-form';
 
@@ -35,7 +35,7 @@ function WorkoutForm({ store, profileId }: HealthLink): ReactNode {
       save={saveWorkoutSession}
       header={
         <Notice
-          message={`Your watch recorded ${formatCount(values.durationMin, 'minute')}. A session lasts ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN}.`}
+          message={`Your watch recorded ${formatCount(values.durationMin, 'minute')}, which is too ${values.durationMin < MIN_DURATION_MIN ? 'short' : 'long'} for a session.`}
         />
       }
     />

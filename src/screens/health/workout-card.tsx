@@ -60,7 +60,7 @@ export function WorkoutCard({ workout, session, onLog, onAttach }: WorkoutCardPr
       {session && (
         <View style={[styles.row, styles.overlap]}>
           <AppText variant="secondary" style={styles.overlapText}>
-            {`Overlaps your ${formatSessionTitle(session).toLowerCase()} at ${formatTimeOfDay(session.startMinute, uses24HourClock)}`}
+            {`Overlaps ${formatSessionTitle(session).toLowerCase()}, ${formatTimeOfDay(session.startMinute, uses24HourClock)}`}
           </AppText>
           <Button variant="link" label="Log separately" onPress={onLog} />
         </View>

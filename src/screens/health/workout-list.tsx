@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
@@ -5,7 +6,6 @@ import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/sheet/button';
 import { EmptyState } from '@/components/sheet/empty-state';
-import { Notice } from '@/components/sheet/notice';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { HEALTH_WINDOW_DAYS } from '@/domain/workout';
 import { colors } from '@/theme';
@@ -21,9 +21,9 @@ export function WorkoutList({ store, profileId }: HealthLink): ReactNode {
 
   if (isError) {
     return (
-      <Notice
-        tone="error"
-        message={`${store.name} did not answer.`}
+      <EmptyState
+        icon={CircleAlert}
+        title={`${store.name} did not answer`}
         action={{ label: 'Try again', onPress: () => void refetch() }}
       />
     );

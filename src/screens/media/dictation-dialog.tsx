@@ -41,7 +41,7 @@ export function DictationDialog({
     onText(text);
   });
   const closeDialog = useEffectEvent((error: unknown) => {
-    // Android reports an error for the silence between the last phrase and Done.
+    // Android reports an error for the silence between the last phrase and Stop.
     if (error && !(isFinishing && phrases.length > 0)) {
       onError(error);
     }
@@ -77,7 +77,7 @@ export function DictationDialog({
     <Dialog
       title="Dictation"
       onClose={onClose}
-      footer={<Button label="Done" isWide isBusy={isFinishing} onPress={finishDictation} />}
+      footer={<Button label="Stop" isWide isBusy={isFinishing} onPress={finishDictation} />}
     >
       <DotMatrixDisplay isOnDark style={styles.display}>
         <View style={styles.status}>

@@ -51,6 +51,7 @@ function LoopingPlayer({
         <VideoView
           player={player}
           playsInline
+          fullscreenOptions={{ enable: true }}
           // Android cannot clip the default surface to rounded corners.
           surfaceType="textureView"
           style={styles.video}

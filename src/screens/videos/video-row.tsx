@@ -32,12 +32,8 @@ export function VideoRow({
 }: VideoRowProps): ReactNode {
   const title = formatVideoTitle(video);
   const date = formatRelativeDate(toLocalDate(video.createdAt), useToday());
-  const subtitle = [
-    video.title && formatVideoSource(video),
-    isUploadPending ? 'Waiting to upload' : date,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const status = isUploadPending ? 'Waiting to upload' : date;
+  const subtitle = video.title ? `${status}, ${formatVideoSource(video)}` : status;
   return (
     <View style={styles.row}>
       <View style={styles.summary}>

@@ -1,19 +1,15 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Link from 'lucide-react-native/icons/link';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
 
-import { ProGate, ReadOnlyNotice } from '@/components/pro-gate';
+import { ProGate } from '@/components/pro-gate';
 import { Button } from '@/components/sheet/button';
-import { RowCard } from '@/components/sheet/card';
 import { EmptyState } from '@/components/sheet/empty-state';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
-import { SectionLabel } from '@/components/sheet/section-label';
 import { Sheet } from '@/components/sheet/sheet';
 import { getTechniqueName } from '@/content/technique-catalog';
 import { listVideos, saveVideo, type VideoListItem } from '@/db/repositories/videos';
-import { formatCount } from '@/domain/format';
 import { formatMegabytes, MAX_MEDIA_BYTES } from '@/domain/media';
 import { techniqueKeySchema } from '@/domain/records/fields';
 import type { VideoLink } from '@/domain/records/video-link';
@@ -25,38 +21,12 @@ import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
 import { MediaSourceDialog } from '@/screens/media/media-source-dialog';
 import { useFailureSnackbar } from '@/screens/media/use-failure-snackbar';
 import { importMedia, type MediaSource, pickMedia } from '@/services/media-picker';
-import { spacing } from '@/theme';
 
-import { ClipPlayer } from './clip-player';
-import { LinkPlayer } from './link-player';
-import { PlayerFrame } from './player-frame';
-import { usePendingUploads } from './use-pending-uploads';
+import { Playlist, type Selection } from './playlist';
 import { VideoDialog } from './video-dialog';
 import { VideoMenu } from './video-menu';
-import { VideoRow } from './video-row';
 
 type OpenDialog = { name: 'clipSource' } | { name: 'menu' | 'newLink' | 'edit'; video: VideoLink };
-
-/** `playCount` rises with each press on a row, which restarts the player. 0 leaves it stopped. */
-type Selection = { videoId: string | null; playCount: number };
-
-function Player({
-  video,
-  shouldAutoplay,
-}: {
-  video: VideoLink;
-  shouldAutoplay: boolean;
-}): ReactNode {
-  // A covered screen stays mounted, and its video would go on playing.
-  if (!useIsFocused()) {
-    return <PlayerFrame />;
-  }
-  return video.mediaKey ? (
-    <ClipPlayer mediaKey={video.mediaKey} shouldAutoplay={shouldAutoplay} />
-  ) : (
-    <LinkPlayer link={video} shouldAutoplay={shouldAutoplay} />
-  );
-}
 
 type VideosSheetProps = { profileId: string; techniqueKey: string; videos: VideoListItem[] };
 
@@ -66,13 +36,14 @@ function VideosSheet({ profileId, techniqueKey, videos }: VideosSheetProps): Rea
   const runProAction = useProAction();
   const showFailure = useFailureSnackbar();
   const techniqueName = getTechniqueName(useTechniqueCatalog(), techniqueKey);
-  const pendingUploadIds = usePendingUploads(videos);
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const [selection, setSelection] = useState<Selection>({ videoId: null, playCount: 0 });
   const [isAddingClip, setIsAddingClip] = useState(false);
 
-  const selectedVideo = videos.find(({ id }) => id === selection.videoId);
-  const currentVideo = selectedVideo ?? videos[0];
+  // Coming back from another screen must not start the video again.
+  useFocusEffect(
+    useCallback(() => () => setSelection(({ videoId }) => ({ videoId, playCount: 0 })), []),
+  );
 
   function createVideo(mediaKey: string | null): VideoLink {
     const kind = mediaKey ? 'clip' : 'link';
@@ -140,34 +111,14 @@ function VideosSheet({ profileId, techniqueKey, videos }: VideosSheetProps): Rea
         </>
       }
     >
-      {currentVideo ? (
-        <>
-          <View style={styles.player}>
-            <Player
-              key={`${currentVideo.id}:${selection.playCount}`}
-              video={currentVideo}
-              shouldAutoplay={selectedVideo !== undefined && selection.playCount > 0}
-            />
-          </View>
-          <ScrollView contentContainerStyle={styles.list}>
-            <ReadOnlyNotice feature="videos" />
-            <SectionLabel title={techniqueName} value={formatCount(videos.length, 'video')} />
-            <RowCard>
-              {videos.map((video) => (
-                <VideoRow
-                  key={video.id}
-                  video={video}
-                  isCurrent={video.id === currentVideo.id}
-                  isUploadPending={pendingUploadIds.includes(video.id)}
-                  onPlay={() =>
-                    setSelection({ videoId: video.id, playCount: selection.playCount + 1 })
-                  }
-                  onOpenMenu={() => setDialog({ name: 'menu', video })}
-                />
-              ))}
-            </RowCard>
-          </ScrollView>
-        </>
+      {videos.length > 0 ? (
+        <Playlist
+          title={techniqueName}
+          videos={videos}
+          selection={selection}
+          onSelect={setSelection}
+          onOpenMenu={(video) => setDialog({ name: 'menu', video })}
+        />
       ) : (
         <EmptyState
           icon={Clapperboard}
@@ -225,8 +176,3 @@ export function VideosScreen(): ReactNode {
     </ProGate>
   );
 }
-
-const styles = StyleSheet.create({
-  player: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
