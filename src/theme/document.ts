@@ -11,8 +11,8 @@ export const documentColors = {
 export const documentSizes = {
   pageMargin: 54,
   labelWidth: 112,
-  partnerWidth: 200,
-  beltWidth: 120,
+  partnerWidth: 220,
+  beltWidth: 115,
   photoWidth: 236,
   photoHeight: 220,
   title: 28,

@@ -1,5 +1,8 @@
 import { normalizeSearchText } from '../search';
 
+/** No header, date or other value is longer, which bounds the time that patterns take on a cell. */
+export const MAX_VALUE_LENGTH = 100;
+
 /** The export's header: the 16 fields of a session, under their own names. */
 export const EXPORT_COLUMNS = [
   'id',
@@ -30,10 +33,10 @@ const FIELD_HEADERS = {
     'class date',
     'date time',
     'when',
-    'day',
     'datum',
     'data',
     'fecha',
+    'day',
   ],
   start: [
     'start minute',
@@ -66,6 +69,7 @@ const FIELD_HEADERS = {
     'dauer',
     'duracao',
     'duracion',
+    'time',
   ],
   kind: [
     'kind',
@@ -127,7 +131,7 @@ export type ColumnMapping = Partial<Record<ImportField, number>>;
 
 /** Returns "duration min" for "durationMin", "Duration (min)" and "DURATION_MIN". */
 export function normalizeHeader(header: string): string {
-  return normalizeSearchText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
+  return normalizeSearchText(header.slice(0, MAX_VALUE_LENGTH).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
@@ -136,7 +140,7 @@ const UNIT_SUFFIX = /( (in|h|hh|mm|hrs?|hours?|mins?|minutes?|bpm|\d+))+$/;
 
 /** Returns the spellings under which `header` matches: without spaces, with and without a unit. */
 function listHeaderKeys(header: string): string[] {
-  const withoutRemark = header.replace(/\(.*\)|\[.*\]/, '');
+  const withoutRemark = header.slice(0, MAX_VALUE_LENGTH).replace(/\(.*\)|\[.*\]/, '');
   const names = [normalizeHeader(header), normalizeHeader(withoutRemark)];
   const keys = [...names, ...names.map((name) => name.replace(UNIT_SUFFIX, ''))];
   return keys.map((key) => key.replaceAll(' ', '').replace(/^durationmin$/, 'duration'));

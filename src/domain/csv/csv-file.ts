@@ -4,7 +4,7 @@ import type { ByteSource } from '../bytes';
 import { formatMegabytes } from '../media';
 import { UserError } from '../user-error';
 import { matchHeaders } from './columns';
-import { parseDateCell } from './date-cell';
+import { isDateCell } from './date-cell';
 
 export const MAX_CSV_BYTES = 20_000_000;
 const MAX_COLUMN_COUNT = 200;
@@ -41,10 +41,6 @@ function decodeText(bytes: Uint8Array): string {
 
 function countMatchedHeaders(cells: readonly string[]): number {
   return Object.keys(matchHeaders(cells.slice(0, MAX_COLUMN_COUNT))).length;
-}
-
-function hasDate(cells: readonly string[]): boolean {
-  return cells.some((cell) => Object.values(parseDateCell(cell).dateByOrder).some(Boolean));
 }
 
 function findIndexOfMax(values: readonly number[]): number {
@@ -91,12 +87,16 @@ function parseRows(text: string): CsvRow[] {
 
 /** Returns the row with the most known headers, else the row above the first date, else -1. */
 function findHeaderIndex(rows: readonly CsvRow[]): number {
-  const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => cells);
-  const matchCounts = firstRows.map((cells) => (hasDate(cells) ? 0 : countMatchedHeaders(cells)));
+  const firstRows = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
+  const matchCounts = firstRows.map((cells) =>
+    cells.some(isDateCell) ? 0 : countMatchedHeaders(cells),
+  );
   if (matchCounts.some((matchCount) => matchCount > 0)) {
     return findIndexOfMax(matchCounts);
   }
-  const firstDateIndex = firstRows.findIndex(hasDate);
+  const firstDateIndex = firstRows.findIndex((cells) => cells.some(isDateCell));
   return firstDateIndex === -1 ? 0 : firstDateIndex - 1;
 }
 

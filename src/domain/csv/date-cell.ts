@@ -2,6 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import { padTwoDigits } from '../format';
 import { addLocalDays, type LocalDate } from '../local-date';
+import { MAX_VALUE_LENGTH } from './columns';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -70,7 +71,7 @@ function parseUnambiguousDate(text: string, parts: string[]): LocalDate | undefi
 }
 
 export function parseDateCell(cell: string): DateCell {
-  const lowerCaseCell = cell.trim().toLowerCase();
+  const lowerCaseCell = cell.trim().slice(0, MAX_VALUE_LENGTH).toLowerCase();
   const timeText = TRAILING_TIME.exec(lowerCaseCell)?.[1] ?? '';
   const text = lowerCaseCell
     .replace(TRAILING_TIME, '')
@@ -89,6 +90,11 @@ export function parseDateCell(cell: string): DateCell {
     ymd: /^\d\d-\d\d-\d\d$/.test(text) ? createDate(first, second, third) : undefined,
   };
   return { dateByOrder, dependsOnOrder: true, timeText };
+}
+
+/** Whether `cell` is a valid date under any order. */
+export function isDateCell(cell: string): boolean {
+  return Object.values(parseDateCell(cell).dateByOrder).some(Boolean);
 }
 
 export type DateOrderAnalysis = {

@@ -1,8 +1,8 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import { groupItems } from '../collections';
-import type { Session } from '../records/session';
 import type { SessionRow } from './session-rows';
+import type { Session } from '../records/session';
 
 const IMPORTED_SESSION_NAMESPACE = '3b9f6c1e-52a7-4d08-8e34-c7a1f0d59b26';
 

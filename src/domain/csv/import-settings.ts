@@ -1,13 +1,14 @@
-import { MAX_EFFORT } from '../records/session';
-import { type ColumnMapping, type ImportField, matchHeaders, normalizeHeader } from './columns';
-import type { CsvTable } from './csv-file';
 import {
-  analyseDateOrder,
-  type DateOrder,
-  type DateOrderAnalysis,
-  parseDateCell,
-} from './date-cell';
+  type ColumnMapping,
+  type ImportField,
+  matchHeaders,
+  MAX_VALUE_LENGTH,
+  normalizeHeader,
+} from './columns';
+import type { CsvTable } from './csv-file';
+import { analyseDateOrder, type DateOrder, type DateOrderAnalysis, isDateCell } from './date-cell';
 import { type EffortScale, parseDuration, parseNumber } from './value-cells';
+import { MAX_EFFORT } from '../records/session';
 
 const SAMPLE_ROW_COUNT = 50;
 /** A clock value above this is a time of day and not the length of a session. */
@@ -26,9 +27,11 @@ export type ImportSettings = {
   shouldKeepOtherColumns: boolean;
 };
 
-/** Returns the cells of `column` that are not empty. */
+/** Returns the cells of `column` that are not empty, each cut to `MAX_VALUE_LENGTH`. */
 export function listColumnCells({ rows }: CsvTable, column: number | undefined): string[] {
-  return column === undefined ? [] : rows.flatMap(({ cells }) => cells[column]?.trim() || []);
+  return column === undefined
+    ? []
+    : rows.flatMap(({ cells }) => cells[column]?.trim().slice(0, MAX_VALUE_LENGTH) || []);
 }
 
 function inferDateOrder(
@@ -58,22 +61,19 @@ function inferEffortScale(
 
 /** "Time" heads a start time in one spreadsheet and a duration in the next. */
 function isDurationColumn(sample: CsvTable, column: number): boolean {
-  return (
-    /^time\b/.test(normalizeHeader(sample.headers[column] ?? '')) &&
-    listColumnCells(sample, column).every((cell) => {
-      const minutes = parseDuration(cell, null);
-      return typeof minutes === 'number' && minutes <= MAX_LIKELY_DURATION_MIN;
-    })
-  );
+  const cells = listColumnCells(sample, column);
+  const durationCells = cells.filter((cell) => {
+    const minutes = parseDuration(cell, null);
+    return typeof minutes === 'number' && minutes <= MAX_LIKELY_DURATION_MIN;
+  });
+  const isTimeHeader = /^time\b/.test(normalizeHeader(sample.headers[column] ?? ''));
+  return isTimeHeader && durationCells.length > cells.length / 2;
 }
 
 function findDateColumn(sample: CsvTable): number | undefined {
   const column = sample.headers.findIndex((_header, index) => {
     const cells = listColumnCells(sample, index);
-    const dates = cells.filter((cell) =>
-      Object.values(parseDateCell(cell).dateByOrder).some(Boolean),
-    );
-    return dates.length > cells.length / 2;
+    return cells.filter(isDateCell).length > cells.length / 2;
   });
   return column === -1 ? undefined : column;
 }

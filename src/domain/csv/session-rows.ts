@@ -12,10 +12,11 @@ import {
   type ExportColumn,
   findExportColumn,
   type ImportField,
+  MAX_VALUE_LENGTH,
   normalizeHeader,
 } from './columns';
 import type { CsvRow } from './csv-file';
-import { parseDateCell } from './date-cell';
+import { isDateCell, parseDateCell } from './date-cell';
 import type { CompleteSettings } from './import-settings';
 import {
   type DurationUnit,
@@ -84,7 +85,7 @@ function readCell<Value>(
   parse: (cell: string) => Value | null,
   expected: string,
 ): Value | null {
-  const value = cell === '' ? null : parse(cell);
+  const value = cell === '' || cell.length > MAX_VALUE_LENGTH ? null : parse(cell);
   if (cell !== '' && value === null) {
     throw new CellError(`${quoteCell(cell)} is not ${expected}.`);
   }
@@ -100,7 +101,7 @@ function readDate(row: Row): { date: LocalDate; timeText: string } {
   const date = dateByOrder[row.layout.dateOrder];
   if (!date) {
     throw new CellError(
-      Object.values(dateByOrder).some(Boolean)
+      isDateCell(cell)
         ? `${quoteCell(cell)} has its day and month in another order.`
         : `${quoteCell(cell)} is not a real date with a day, month and year.`,
     );
@@ -203,7 +204,7 @@ function readSessionRow(row: Row): SessionRow {
   const { headers, effortScale } = row.layout;
   if (row.cells.slice(headers.length).some((cell) => cell.trim() !== '')) {
     throw new CellError(
-      'The row has more cells than the header. Put quotes around text with commas.',
+      'The row has more cells than the header. Put text with commas in quotes, with no space before them.',
     );
   }
   const { date, timeText } = readDate(row);

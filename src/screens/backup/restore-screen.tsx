@@ -7,6 +7,7 @@ import { Button } from '@/components/sheet/button';
 import { EmptyState } from '@/components/sheet/empty-state';
 import { Sheet } from '@/components/sheet/sheet';
 import { TaskProgressBar } from '@/components/sheet/task-progress-bar';
+import { getLocalValue } from '@/db/local-values';
 import { formatCount } from '@/domain/format';
 import type { ReportProgress } from '@/domain/task-progress';
 import { useDatabase } from '@/hooks/app-context';
@@ -17,6 +18,7 @@ import { restoreBackup, type RestoreChoices } from '@/services/backup/restore-ba
 import { playHaptic } from '@/services/haptics';
 import * as media from '@/services/media-files';
 import { pickFile } from '@/services/pick-file';
+import { SYNC_STATE } from '@/sync/sync-state';
 
 import { hasChanges, RestoreSummary } from './restore-summary';
 
@@ -64,7 +66,9 @@ export function RestoreScreen(): ReactNode {
 
   function restoreSelection({ backup, choices }: Selection): void {
     task.start('Restoring', async (reportProgress) => {
-      await restoreBackup(backup, { ...choices, database, media, reportProgress });
+      const syncState = await database.read((reader) => getLocalValue(reader, SYNC_STATE));
+      const isLogSynced = syncState !== null;
+      await restoreBackup(backup, { ...choices, database, media, isLogSynced, reportProgress });
       playHaptic('success');
       setIsRestored(true);
     });

@@ -12,7 +12,7 @@ import type { ReportProgress } from '@/domain/task-progress';
 import { compareVersions } from './compare-versions';
 import type { Backup } from './open-backup';
 
-/** Moves the records of this device's profile `local` to the backup's profile `incoming`. */
+/** Makes one profile of this device's `local` and the backup's `incoming`. */
 export type ProfileMerge = { local: Profile; incoming: Profile; isSelected: boolean };
 
 export type RestorePreview = {

@@ -25,6 +25,8 @@ export type RestoreChoices = {
 export type RestoreOptions = RestoreChoices & {
   database: Database;
   media: MediaFiles;
+  /** Whether the log is linked to an account. */
+  isLogSynced: boolean;
   reportProgress: ReportProgress;
 };
 
@@ -49,28 +51,38 @@ async function isNewRank(
   return promotion !== null && promotions.every((other) => compareRanks(promotion, other) > 0);
 }
 
-/** Leaves tombstones, because an account may already hold the profile that disappears. */
+/** Leaves a tombstone, because an account may already hold the profile that disappears. */
+async function replaceProfile(transaction: Transaction, oldId: string, newId: string): Promise<void> {
+  for (const { type, records } of await listReassignedRecords(transaction, oldId, newId)) {
+    await saveAsNewVersions(transaction, type, records);
+  }
+  await deleteRecords(transaction, 'profiles', [oldId]);
+  if ((await getLocalValue(transaction, ACTIVE_PROFILE_ID)) === oldId) {
+    await setLocalValue(transaction, ACTIVE_PROFILE_ID, newId);
+  }
+}
+
+/** A synced log keeps its own profile, to which the account's other devices are still saving. */
 async function mergeProfile(
   transaction: Transaction,
   { local, incoming }: ProfileMerge,
+  isLogSynced: boolean,
 ): Promise<void> {
+  if (isLogSynced) {
+    await replaceProfile(transaction, incoming.id, local.id);
+    return;
+  }
   for (const { type, id } of await listSetupRecords(transaction, local)) {
     const shouldKeep = type === 'promotions' && (await isNewRank(transaction, id, incoming.id));
     await deleteRecords(transaction, type, shouldKeep ? [] : [id]);
   }
-  for (const { type, records } of await listReassignedRecords(transaction, local.id, incoming.id)) {
-    await saveAsNewVersions(transaction, type, records);
-  }
-  await deleteRecords(transaction, 'profiles', [local.id]);
-  if ((await getLocalValue(transaction, ACTIVE_PROFILE_ID)) === local.id) {
-    await setLocalValue(transaction, ACTIVE_PROFILE_ID, incoming.id);
-  }
+  await replaceProfile(transaction, local.id, incoming.id);
 }
 
 async function restoreRecordFiles(
   transaction: Transaction,
   { recordFiles }: Backup,
-  { merges, shouldUndelete, reportProgress }: RestoreOptions,
+  { merges, shouldUndelete, isLogSynced, reportProgress }: RestoreOptions,
 ): Promise<void> {
   for (const [index, { type, readVersions }] of recordFiles.entries()) {
     const { changes, deletedLater } = await compareVersions(
@@ -86,7 +98,7 @@ async function restoreRecordFiles(
     await reportProgress((index + 1) / recordFiles.length);
   }
   for (const merge of merges.filter(({ isSelected }) => isSelected)) {
-    await mergeProfile(transaction, merge);
+    await mergeProfile(transaction, merge, isLogSynced);
   }
 }
 

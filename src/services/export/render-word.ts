@@ -7,6 +7,7 @@ import {
   type IBorderOptions,
   ImageRun,
   type IStylesOptions,
+  LineRuleType,
   Packer,
   PageNumber,
   Paragraph,
@@ -64,8 +65,8 @@ function createStyles(contentWidth: number): IStylesOptions {
   return {
     default: {
       document: {
-        run: { font: 'Arial', size: sizes.body * 2, color: colors.text },
-        paragraph: { spacing: { line: 270 } },
+        run: { font: { ascii: 'Arial', hAnsi: 'Arial' }, size: sizes.body * 2, color: colors.text },
+        paragraph: { spacing: { line: 276, lineRule: LineRuleType.AUTO } },
       },
       title: { run: createBoldRun(sizes.title) },
       heading1: {
@@ -89,10 +90,11 @@ function createStyles(contentWidth: number): IStylesOptions {
     },
     characterStyles: [{ id: 'Secondary', name: 'Secondary', run: { color: colors.secondaryText } }],
     paragraphStyles: [
-      { id: 'EntryText', name: 'Entry text', paragraph: { spacing: { after: toTwips(3) } } },
+      { id: 'Normal', name: 'Normal', quickFormat: true },
+      { id: 'EntryText', name: 'Entry text', basedOn: 'Normal', paragraph: { spacing: { after: toTwips(3) } } },
       {
         id: 'EntryField',
-        name: 'Entry field',
+        name: 'Entry field', basedOn: 'Normal',
         paragraph: {
           indent: { left: toTwips(sizes.labelWidth), hanging: toTwips(sizes.labelWidth) },
           tabStops: [...columnTabs, rightTab],
