@@ -23,6 +23,7 @@ import {
   sumMatchRecord,
 } from '@/domain/competition';
 import type { Match } from '@/domain/records/competition';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useProAction } from '@/hooks/use-pro-access';
 import { useProfileLabel } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
@@ -62,6 +63,7 @@ function MatchRow({ match }: { match: Match }): ReactNode {
 function TournamentSheet({ tournament, matches }: TournamentDetail): ReactNode {
   const { id } = tournament;
   const today = useToday();
+  const isLargeText = useLargeText();
   const runProAction = useProAction();
   const deleteWithUndo = useDeleteWithUndo();
   const record = sumMatchRecord(matches.map(({ result }) => ({ result, matchCount: 1 })));
@@ -108,7 +110,7 @@ function TournamentSheet({ tournament, matches }: TournamentDetail): ReactNode {
       <ReadOnlyNotice feature="competition" />
       <View style={styles.heading}>
         <AppText variant="secondary">{formatTournamentDate(tournament.date, today)}</AppText>
-        <AppText variant="question">{tournament.name}</AppText>
+        <AppText variant={isLargeText ? 'title' : 'question'}>{tournament.name}</AppText>
       </View>
       {matches.length === 0 ? (
         <EmptyState icon={Swords} title="No matches yet" />

@@ -142,6 +142,13 @@ describe('an active injury', () => {
     expect(listReminderTriggers()).toEqual([]);
   });
 
+  it('restarts the reminder when a healed injury is marked active', async () => {
+    await press('Left knee');
+    await press('Mark healed');
+    await press('Mark active');
+    expect(listReminderTriggers()).toHaveLength(1);
+  });
+
   it('stops the reminder when it is switched off', async () => {
     await press('Daily reminder');
     expect(listReminderTriggers()).toEqual([]);

@@ -56,6 +56,15 @@ function InjurySheet({ injury }: { injury: Injury }): ReactNode {
       action={<IconButton label="Delete injury" icon={Trash} onPress={deleteInjury} />}
       footer={
         <>
+          {/* On the other side from "Mark healed", so that a double tap does not reverse it. */}
+          {!isActive && (
+            <Button
+              variant="secondary"
+              label="Mark active"
+              isWide
+              onPress={() => runProAction('injuries', () => saveChange(markActive))}
+            />
+          )}
           <Button
             variant="secondary"
             label="Edit"
@@ -64,19 +73,12 @@ function InjurySheet({ injury }: { injury: Injury }): ReactNode {
               runProAction('injuries', () => router.navigate(`/injuries/${injury.id}/edit`))
             }
           />
-          {isActive ? (
+          {isActive && (
             <Button
               label="Mark healed"
               icon={Check}
               isWide
               onPress={() => saveChange((stored) => markHealed(stored, today))}
-            />
-          ) : (
-            <Button
-              variant="secondary"
-              label="Mark active"
-              isWide
-              onPress={() => runProAction('injuries', () => saveChange(markActive))}
             />
           )}
         </>
