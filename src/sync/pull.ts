@@ -76,12 +76,14 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     }
   }
 
+  const { isFirstDownloadDone } = await database.read(getSyncState);
   // Without this step, every launch would download the last minute of an old bulk upload again.
   await database.write(
     async (transaction) => {
       await advanceCursors(transaction, RECORD_TYPES, startedAt);
       await updateSyncState(transaction, () => ({ isFirstDownloadDone: true }));
     },
-    { isSilent: true },
+    // The web app opens the log when the first download ends.
+    { isSilent: isFirstDownloadDone },
   );
 }
