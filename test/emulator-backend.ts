@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore/lite';
 
 import type { Account } from '@/domain/account';
 import { createFirebaseBackend, type FirebaseBackend } from '@/services/firebase/firebase-backend';

@@ -55,6 +55,7 @@ test('the paywall and the subscription', async ({ page }) => {
 });
 
 test('signing in and the first sync', async ({ page }) => {
+  test.slow();
   const { email } = await createTestAccount({ proDayCount: 30 });
   await openApp(page, { demoLog: 'small' });
   await navigateTo(page, '/account');

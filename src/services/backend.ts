@@ -86,7 +86,7 @@ export type RecordQuery = { uid: string; type: RecordType; since: number };
 
 export type RecordApi = {
   getServerTime: () => Promise<number>;
-  /** Drops the connection's backoff, so that the next request goes out at once. */
+  /** Drops the backoff of the listeners' connection, so that the next one opens at once. */
   resetConnection: () => Promise<void>;
   countRecords: (query: RecordQuery) => Promise<number>;
   /** Returns the first page, in the order of `syncedAt`. */

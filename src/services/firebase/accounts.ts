@@ -1,25 +1,23 @@
 import { type Auth, signInWithCustomToken, signOut, type User } from 'firebase/auth';
-import { doc, type Firestore, onSnapshot } from 'firebase/firestore';
+import { doc, type Firestore, getDoc } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 
 import { type Account, rolesSchema } from '@/domain/account';
-import { type Entitlement, entitlementSchema, FREE_ENTITLEMENT } from '@/domain/entitlement';
 
 import { type AccountApi, BackendError } from '../backend';
-import { awaitRequest, callFunction, readDocument } from './requests';
+import { toEntitlement } from './documents';
+import type { Listeners } from './listeners';
+import { awaitRequest, callFunction } from './requests';
 
 function toAccount({ uid, email }: User): Account {
   return { uid, email: email ?? '' };
-}
-
-function toEntitlement(data: unknown): Entitlement {
-  return entitlementSchema.safeParse(data).data ?? FREE_ENTITLEMENT;
 }
 
 export function createAccountApi(
   auth: Auth,
   firestore: Firestore,
   functions: Functions,
+  { watchEntitlement }: Listeners,
 ): AccountApi {
   async function getUser(): Promise<User | null> {
     await awaitRequest(auth.authStateReady());
@@ -53,25 +51,14 @@ export function createAccountApi(
       await awaitRequest(user.getIdToken(true));
     },
     async getEntitlement(uid) {
-      return toEntitlement(await readDocument(doc(firestore, 'entitlements', uid)));
+      const snapshot = await awaitRequest(getDoc(doc(firestore, 'entitlements', uid)));
+      return toEntitlement(snapshot.data());
     },
-    watchEntitlement: (uid, listener) =>
-      onSnapshot(
-        doc(firestore, 'entitlements', uid),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          // Offline, the empty cache reports the document as missing.
-          if (!snapshot.metadata.fromCache) {
-            listener(toEntitlement(snapshot.data()));
-          }
-        },
-        // The rules end this listener only at sign-out, when it is no longer needed.
-        () => undefined,
-      ),
+    watchEntitlement,
     verifyEntitlement: (receipt) => callFunction(functions, 'verifyEntitlement', { receipt }),
     async getRoles(uid) {
-      const data = await readDocument(doc(firestore, 'roles', uid));
-      return rolesSchema.safeParse(data).data ?? { isInstructor: false };
+      const snapshot = await awaitRequest(getDoc(doc(firestore, 'roles', uid)));
+      return rolesSchema.safeParse(snapshot.data()).data ?? { isInstructor: false };
     },
     deleteAccount: () => callFunction(functions, 'deleteAccount'),
   };

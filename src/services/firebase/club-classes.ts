@@ -3,13 +3,15 @@ import {
   doc,
   type DocumentData,
   type Firestore,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
   orderBy,
   query,
   runTransaction,
+  setDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import {
   classCodeSchema,
@@ -20,7 +22,7 @@ import {
 } from '@/domain/club-class';
 
 import type { ClubClassApi } from '../backend';
-import { awaitRequest, readDocument } from './requests';
+import { awaitRequest } from './requests';
 
 const LOOKUP_TIMEOUT_MS = 5000;
 
@@ -32,25 +34,17 @@ function parseClass(id: string, data: DocumentData | undefined): ClubClass | nul
 export function createClubClassApi(firestore: Firestore): ClubClassApi {
   const classes = collection(firestore, 'clubClasses');
 
-  /** Writes in a transaction because it fails offline, where `setDoc` waits without end. */
-  async function replaceClass(code: string, data: DocumentData): Promise<void> {
-    await awaitRequest(
-      runTransaction(firestore, async (transaction) => {
-        transaction.set(doc(classes, code), data);
-      }),
-    );
-  }
-
   return {
     async getClass(code) {
       if (!classCodeSchema.safeParse(code).success) {
         return null;
       }
-      return parseClass(code, await readDocument(doc(classes, code), LOOKUP_TIMEOUT_MS));
+      const snapshot = await awaitRequest(getDoc(doc(classes, code)), LOOKUP_TIMEOUT_MS);
+      return parseClass(code, snapshot.data());
     },
     async listClasses(ownerUid, maxCount) {
       const snapshot = await awaitRequest(
-        getDocsFromServer(
+        getDocs(
           query(
             classes,
             where('ownerUid', '==', ownerUid),
@@ -76,8 +70,8 @@ export function createClubClassApi(firestore: Firestore): ClubClassApi {
     },
     async updateClass(clubClass) {
       const { id, ...data } = clubClassSchema.parse(clubClass);
-      await replaceClass(id, data);
+      await awaitRequest(setDoc(doc(classes, id), data));
     },
-    deleteClass: (code) => replaceClass(code, {}),
+    deleteClass: (code) => awaitRequest(setDoc(doc(classes, code), {})),
   };
 }

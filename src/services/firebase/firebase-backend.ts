@@ -1,12 +1,13 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import type { Backend } from '../backend';
 import type { BackendConfig } from '../backend-config';
 import { createAccountApi } from './accounts';
 import { createClubClassApi } from './club-classes';
+import { createListeners } from './listeners';
 import { createRecordApi } from './records';
 
 export type FirebaseBackend = Backend & { close: () => Promise<void> };
@@ -27,10 +28,11 @@ export function createFirebaseBackend(
     connectFunctionsEmulator(functions, host, functionsPort);
   }
 
+  const listeners = createListeners(app, emulators);
   return {
-    accounts: createAccountApi(auth, firestore, functions),
+    accounts: createAccountApi(auth, firestore, functions, listeners),
     classes: createClubClassApi(firestore),
-    records: createRecordApi(firestore, functions),
+    records: createRecordApi(firestore, functions, listeners),
     close: () => deleteApp(app),
   };
 }

@@ -1,4 +1,3 @@
-import { type DocumentData, type DocumentReference, runTransaction } from 'firebase/firestore';
 import { type Functions, httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
@@ -49,18 +48,4 @@ export async function callFunction<Result>(
 ): Promise<Result> {
   const response = await awaitRequest(httpsCallable<unknown, Result>(functions, name)(data));
   return response.data;
-}
-
-/** Reads from the server. Unlike `getDoc`, a transaction ignores the cache and the offline state. */
-export async function readDocument(
-  reference: DocumentReference,
-  timeoutMs?: number,
-): Promise<DocumentData | undefined> {
-  const snapshot = await awaitRequest(
-    runTransaction(reference.firestore, (transaction) => transaction.get(reference), {
-      maxAttempts: 2,
-    }),
-    timeoutMs,
-  );
-  return snapshot.data();
 }
