@@ -32,7 +32,7 @@ test.describe('a session on Sunday 2026-06-07 at 19:30 in Los Angeles', () => {
     await press(page, /^Start minute/);
     await press(page, '30');
     await press(page, 'Save');
-    await page.getByLabel(/^1 session and/).waitFor();
+    await page.getByRole('img', { name: /^1 session and/ }).waitFor();
   });
 
   async function expectStoredDate(page: Page, weekLabel: string, weekCount: number): Promise<void> {
@@ -56,7 +56,7 @@ test.describe('a session on Sunday 2026-06-07 at 19:30 in Los Angeles', () => {
 
   test('is unchanged after moving to Singapore', async ({ page }) => {
     await setTimeZone(session, 'Asia/Singapore');
-    await page.reload();
+    await page.goto('/');
     await expect(page.getByText('Week 24')).toBeVisible();
     await expectStoredDate(page, '1 to 7 Jun', 1);
   });

@@ -24,7 +24,7 @@ export function RankedBarList({ bars, formatValue = formatNumber }: RankedBarLis
   function renderBar({ key, label, value, onPress }: RankedBar): ReactNode {
     const content = (
       <>
-        <AppText variant="control" numberOfLines={2} style={styles.label}>
+        <AppText variant="control" style={styles.label}>
           {label}
         </AppText>
         <View style={styles.track}>
