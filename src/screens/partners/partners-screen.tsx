@@ -77,7 +77,6 @@ function PartnerList({ profileId, header }: { profileId: string; header: ReactNo
           <EmptyState
             icon={isSearching ? SearchX : Users}
             title={isSearching ? `No partner matches “${query.trim()}”` : 'No partners yet'}
-            action={isSearching ? undefined : { label: 'Add a partner', onPress: openNewPartner }}
           />
         )
       }
