@@ -15,7 +15,7 @@ test('the scanner reads My card with no request to another host', async ({ page 
   await completeOnboarding(page, 'Inês 柔術');
   await navigateTo(page, '/partners');
   await press(page, 'My card');
-  await showToCamera(page, await page.getByRole('img', { name: /^QR code/ }).screenshot());
+  await showToCamera(page, await page.getByTestId('qr-code').screenshot());
   await press(page, 'Back');
 
   await press(page, 'Scan card');

@@ -52,7 +52,7 @@ test('cards and the scanner', async ({ page }) => {
   await captureScreen(page, 'partner-no-rounds');
   await press(page, 'Back');
   await press(page, 'My card');
-  const cardImage = await page.getByRole('img', { name: /^QR code/ }).screenshot();
+  const cardImage = await page.getByTestId('qr-code').screenshot();
   await captureScreen(page, 'my-card');
   await press(page, 'Scan their card');
   await page.getByLabel('Camera viewfinder').waitFor();

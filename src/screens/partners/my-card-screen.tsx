@@ -2,10 +2,10 @@ import { useKeepAwake } from 'expo-keep-awake';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/app-text';
 import { BeltBar } from '@/components/belt-bar';
+import { QrCode } from '@/components/qr-code';
 import { Button } from '@/components/sheet/button';
 import { Sheet } from '@/components/sheet/sheet';
 import { formatRank } from '@/domain/format';
@@ -36,19 +36,11 @@ export function MyCardScreen(): ReactNode {
       }
     >
       <View style={styles.card}>
-        <View
-          accessible
-          role="img"
-          aria-label={`QR code of ${profile.name}’s card`}
-          style={styles.code}
-        >
-          <QRCode
-            testID="card-code"
+        <View style={styles.code}>
+          <QrCode
             value={encodePartnerCard(profile)}
             size={scannerSizes.cardCode}
-            quietZone={spacing.xxl}
-            color={qrCodeColors.module}
-            backgroundColor={qrCodeColors.background}
+            accessibilityLabel={`QR code of ${profile.name}’s card`}
           />
         </View>
         <View style={styles.belt}>

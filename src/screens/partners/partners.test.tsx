@@ -133,9 +133,10 @@ it('offers the settings and typing when the camera is denied', async () => {
 
 it('draws a QR code that decodes to the profile’s card', async () => {
   await renderApp(testDatabase, { url: '/my-card' });
+  await screen.findByTestId('qr-code');
   const code = within(screen.getByLabelText(/^QR code/));
   const { viewBox } = code
-    .UNSAFE_getAllByProps({ testID: 'card-code' })
+    .UNSAFE_getAllByProps({ testID: 'qr-code' })
     .find(({ props }) => props.viewBox)!.props;
   const { d, stroke, strokeWidth } = code.UNSAFE_getByType(Path).props;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}"><path d="${d}" stroke="${stroke}" stroke-width="${strokeWidth}"/></svg>`;
