@@ -81,7 +81,8 @@ export async function restoreBytes(
   await restoreBackup(backup, {
     ...options,
     merges,
-    shouldUndelete: false, isLogSynced: false,
+    shouldUndelete: false,
+    isLogSynced: false,
     media: createMemoryMedia(),
     ...overrides,
   });

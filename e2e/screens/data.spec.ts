@@ -65,6 +65,8 @@ test('backup, and restore on another device', async ({ page, browser }) => {
   await press(otherPage, 'Restore');
   await otherPage.getByText('It held 100 sessions.').waitFor();
   await captureScreen(otherPage, 'restore-done');
+  await press(otherPage, 'Open my log');
+  await getControl(otherPage, 'Log').waitFor();
   await context.close();
 });
 

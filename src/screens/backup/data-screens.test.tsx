@@ -134,8 +134,8 @@ describe('restore from onboarding', () => {
   });
 
   it('leads to Home', async () => {
-    await press('Open my log');
     expect(await screen.findByRole('button', { name: 'Log' })).toBeVisible();
+    expect(screen.getByText('Backup restored')).toBeVisible();
   });
 
   it('writes the media directory', async () => {

@@ -6,12 +6,15 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/sheet/button';
 import { EmptyState } from '@/components/sheet/empty-state';
 import { Sheet } from '@/components/sheet/sheet';
+import { useSheetControls } from '@/components/sheet/sheet-navigator';
 import { TaskProgressBar } from '@/components/sheet/task-progress-bar';
+import { useSnackbar } from '@/components/snackbar';
 import { getLocalValue } from '@/db/local-values';
 import { formatCount } from '@/domain/format';
 import type { ReportProgress } from '@/domain/task-progress';
 import { useDatabase } from '@/hooks/app-context';
 import { useLongTask } from '@/hooks/use-long-task';
+import { useProfileState } from '@/hooks/use-profiles';
 import { type Backup, openBackup } from '@/services/backup/open-backup';
 import { previewRestore, type RestorePreview } from '@/services/backup/preview-restore';
 import { restoreBackup, type RestoreChoices } from '@/services/backup/restore-backup';
@@ -48,6 +51,9 @@ function RestoredSheet({ preview }: Selection): ReactNode {
 
 export function RestoreScreen(): ReactNode {
   const database = useDatabase();
+  const isOnboarding = useProfileState().activeProfile === null;
+  const { closeSheet } = useSheetControls();
+  const showSnackbar = useSnackbar();
   const task = useLongTask('restore');
   const [selection, setSelection] = useState<Selection | null>(null);
   const [isRestored, setIsRestored] = useState(false);
@@ -70,7 +76,13 @@ export function RestoreScreen(): ReactNode {
       const isLogSynced = syncState !== null;
       await restoreBackup(backup, { ...choices, database, media, isLogSynced, reportProgress });
       playHaptic('success');
-      setIsRestored(true);
+      if (isOnboarding) {
+        // The first profile removes onboarding from under this sheet, which resets the sheet's stack.
+        closeSheet();
+        showSnackbar({ message: 'Backup restored' });
+      } else {
+        setIsRestored(true);
+      }
     });
   }
 

@@ -55,7 +55,9 @@ function ColumnDialog({
           <ListRow
             key={column}
             title={getColumnName(table, column)}
-            subtitle={listColumnCells(sample, column).map((cell) => `“${cell}”`).join(', ')}
+            subtitle={listColumnCells(sample, column)
+              .map((cell) => `“${cell}”`)
+              .join(', ')}
             isSelected={settings.mapping[field] === column}
             onPress={() => selectColumn(column)}
           />

@@ -238,8 +238,12 @@ describe('onto a device that went through onboarding', () => {
   it('keeps the id of a profile that an account holds', async () => {
     const sessionId = await addSession(source.database, profileId);
     const syncedId = await addProfile(target.database);
-    await restoreBytes(target.database, await createBackupBytes(source.database), { isLogSynced: true });
-    expect((await target.database.read(getProfileState)).profiles).toMatchObject([{ id: syncedId }]);
+    await restoreBytes(target.database, await createBackupBytes(source.database), {
+      isLogSynced: true,
+    });
+    expect((await target.database.read(getProfileState)).profiles).toMatchObject([
+      { id: syncedId },
+    ]);
     expect(await readSession(target.database, sessionId)).toMatchObject({ profileId: syncedId });
   });
 

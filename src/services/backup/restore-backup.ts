@@ -52,7 +52,11 @@ async function isNewRank(
 }
 
 /** Leaves a tombstone, because an account may already hold the profile that disappears. */
-async function replaceProfile(transaction: Transaction, oldId: string, newId: string): Promise<void> {
+async function replaceProfile(
+  transaction: Transaction,
+  oldId: string,
+  newId: string,
+): Promise<void> {
   for (const { type, records } of await listReassignedRecords(transaction, oldId, newId)) {
     await saveAsNewVersions(transaction, type, records);
   }

@@ -91,10 +91,16 @@ function createStyles(contentWidth: number): IStylesOptions {
     characterStyles: [{ id: 'Secondary', name: 'Secondary', run: { color: colors.secondaryText } }],
     paragraphStyles: [
       { id: 'Normal', name: 'Normal', quickFormat: true },
-      { id: 'EntryText', name: 'Entry text', basedOn: 'Normal', paragraph: { spacing: { after: toTwips(3) } } },
+      {
+        id: 'EntryText',
+        name: 'Entry text',
+        basedOn: 'Normal',
+        paragraph: { spacing: { after: toTwips(3) } },
+      },
       {
         id: 'EntryField',
-        name: 'Entry field', basedOn: 'Normal',
+        name: 'Entry field',
+        basedOn: 'Normal',
         paragraph: {
           indent: { left: toTwips(sizes.labelWidth), hanging: toTwips(sizes.labelWidth) },
           tabStops: [...columnTabs, rightTab],
