@@ -8,6 +8,7 @@ test('a logged session is in History after a reload', async ({ page }) => {
   await press(page, 'Save');
   await page.getByLabel(/^1 session and 90 minutes/).waitFor();
 
+  await page.waitForURL('/');
   await page.reload();
   await press(page, 'History');
 

@@ -16,6 +16,8 @@ export async function openExpoConnection(): Promise<SqliteConnection> {
     throw new DatabaseInUseError(`${DATABASE_FILE_NAME} is locked by another tab`);
   }
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  // An upper limit of 64 MiB. With the default of 2 MiB, a bulk write keeps rewriting index pages.
+  await database.execAsync('PRAGMA cache_size = -65536');
   return {
     execute: (sql) => database.execAsync(sql),
     async query(sql, parameters) {
