@@ -46,9 +46,19 @@ test('a technique', async ({ page }) => {
   await expect(page.getByRole('img', { name: /step 4 of 4/ })).toBeInViewport();
   await captureScreen(page, 'technique');
   await press(page, 'Enlarge drawing');
-  await press(page, 'Zoom in');
   await captureScreen(page, 'technique-zoom');
   await press(page, 'Close');
   await getControl(page, /^Trap and roll/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'technique-details');
+});
+
+test('a drawing that fails to download can be retried', async ({ page }) => {
+  await openApp(page, { demoLog: 'small', now: SCREENSHOT_TIME });
+  await page.route(/cross-collar-choke/, (route) => route.abort());
+  await navigateTo(page, '/techniques/cross-collar-choke');
+  await getControl(page, 'Try again').waitFor();
+  await captureScreen(page, 'technique-download-error');
+  await page.unroute(/cross-collar-choke/);
+  await press(page, 'Try again');
+  await expect(page.getByRole('img', { name: /step 1 of/ })).toBeVisible();
 });

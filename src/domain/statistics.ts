@@ -16,11 +16,21 @@ const PERIOD_MONTH_COUNTS = { '3 months': 3, '1 year': 12 };
 /** A longer span is charted by year. */
 const MAX_MONTH_BUCKET_COUNT = 24;
 
-/** `yyyy-MM`. */
-type Month = string;
+export type BucketUnit = 'month' | 'year';
 
-export type SessionTotal = { month: Month; effort: number; sessionCount: number; minutes: number };
-export type RoundTotal = TapRecord & { month: Month; belt: Belt };
+/** The length of the date prefix, `yyyy-MM` or `yyyy`, that is the key of a bucket. */
+export const BUCKET_KEY_LENGTHS: Record<BucketUnit, number> = { month: 7, year: 4 };
+
+/** The columns of a chart, in date order. */
+export type Timeline = { bucketUnit: BucketUnit; bucketKeys: string[] };
+
+export type SessionTotal = {
+  bucketKey: string;
+  effort: number;
+  sessionCount: number;
+  minutes: number;
+};
+export type RoundTotal = TapRecord & { bucketKey: string; belt: Belt };
 
 export type TrainingSummary = TapRecord & {
   sessionCount: number;
@@ -33,7 +43,7 @@ export type Bucket = TrainingSummary & { startDate: LocalDate };
 
 export type TrainingStatistics = {
   summary: TrainingSummary;
-  bucketUnit: 'month' | 'year';
+  bucketUnit: BucketUnit;
   /** In date order, including those without training. */
   buckets: Bucket[];
   /** For each effort from 1 up. */
@@ -47,6 +57,16 @@ export function getPeriodStart(period: TrendRange, today: LocalDate): LocalDate 
   return period === 'All'
     ? null
     : toLocalDate(addMonths(startOfMonth(parseLocalDate(today)), 1 - PERIOD_MONTH_COUNTS[period]));
+}
+
+export function createTimeline(startDate: LocalDate, endDate: LocalDate): Timeline {
+  const months = eachMonthOfInterval({
+    start: parseLocalDate(startDate),
+    end: parseLocalDate(endDate),
+  });
+  const bucketUnit = months.length > MAX_MONTH_BUCKET_COUNT ? 'year' : 'month';
+  const keys = months.map((month) => toLocalDate(month).slice(0, BUCKET_KEY_LENGTHS[bucketUnit]));
+  return { bucketUnit, bucketKeys: [...new Set(keys)] };
 }
 
 export function getTapsPerRound(tapCount: number, roundCount: number): number {
@@ -70,40 +90,22 @@ function summarizeTotals(
   };
 }
 
-type StatisticsInput = {
-  sessionTotals: readonly SessionTotal[];
-  roundTotals: readonly RoundTotal[];
-  /** Null starts at the first month that has a session. */
-  startDate: LocalDate | null;
-  today: LocalDate;
-};
-
-export function calculateStatistics({
-  sessionTotals,
-  roundTotals,
-  startDate,
-  today,
-}: StatisticsInput): TrainingStatistics {
-  const [firstMonth] = sessionTotals.map(({ month }) => month).sort();
-  const monthStarts = eachMonthOfInterval({
-    start: parseLocalDate(startDate ?? firstMonth ?? today),
-    end: parseLocalDate(today),
-  }).map(toLocalDate);
-  const bucketUnit = monthStarts.length > MAX_MONTH_BUCKET_COUNT ? 'year' : 'month';
-  const getBucketStart = (dateOrMonth: string): LocalDate =>
-    bucketUnit === 'year' ? `${dateOrMonth.slice(0, 4)}-01-01` : `${dateOrMonth.slice(0, 7)}-01`;
-
-  const sessionsByBucket = groupItems(sessionTotals, ({ month }) => getBucketStart(month));
-  const roundsByBucket = groupItems(roundTotals, ({ month }) => getBucketStart(month));
+export function calculateStatistics(
+  { bucketUnit, bucketKeys }: Timeline,
+  sessionTotals: readonly SessionTotal[],
+  roundTotals: readonly RoundTotal[],
+): TrainingStatistics {
+  const sessionsByBucket = groupItems(sessionTotals, ({ bucketKey }) => bucketKey);
+  const roundsByBucket = groupItems(roundTotals, ({ bucketKey }) => bucketKey);
   const sessionsByEffort = groupItems(sessionTotals, ({ effort }) => effort);
   const roundsByBelt = groupItems(roundTotals, ({ belt }) => belt);
 
   return {
     summary: summarizeTotals(sessionTotals, roundTotals),
     bucketUnit,
-    buckets: [...new Set(monthStarts.map(getBucketStart))].map((start) => ({
-      startDate: start,
-      ...summarizeTotals(sessionsByBucket.get(start) ?? [], roundsByBucket.get(start) ?? []),
+    buckets: bucketKeys.map((key) => ({
+      startDate: toLocalDate(parseLocalDate(key)),
+      ...summarizeTotals(sessionsByBucket.get(key) ?? [], roundsByBucket.get(key) ?? []),
     })),
     effortCounts: createRange(1, MAX_EFFORT).map((effort) => ({
       effort,

@@ -1,9 +1,15 @@
-import { and, count, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gte, lte, min, type SQL, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/local-date';
 import type { TrendRange } from '@/domain/partner-trend';
 import type { SessionKind } from '@/domain/records/session';
-import { calculateStatistics, getPeriodStart, type TrainingStatistics } from '@/domain/statistics';
+import {
+  BUCKET_KEY_LENGTHS,
+  calculateStatistics,
+  createTimeline,
+  getPeriodStart,
+  type TrainingStatistics,
+} from '@/domain/statistics';
 
 import type { Reader } from '../database';
 import { rounds, sessions, techniqueTags } from '../schema/records';
@@ -44,10 +50,10 @@ function buildSessionCondition(
 function listDrillTotals(
   { orm }: Reader,
   filter: StatisticsFilter,
-  startDate: LocalDate | null,
+  startDate: LocalDate,
 ): Promise<DrillTotal[]> {
   const lastDate = sql<LocalDate>`max(${sessions.date})`;
-  const periodCount = sql<number>`total(${techniqueTags.occurrenceCount}) filter (where ${gte(sessions.date, startDate ?? '')})`;
+  const periodCount = sql<number>`total(${techniqueTags.occurrenceCount}) filter (where ${gte(sessions.date, startDate)})`;
   return orm
     .select({ techniqueKey: techniqueTags.techniqueKey, periodCount, lastDate })
     .from(sessions)
@@ -63,25 +69,39 @@ function listDrillTotals(
     .orderBy(lastDate, techniqueTags.techniqueKey);
 }
 
+async function getFirstSessionDate(
+  { orm }: Reader,
+  filter: StatisticsFilter,
+): Promise<LocalDate | null> {
+  const [row] = await orm
+    .select({ date: min(sessions.date) })
+    .from(sessions)
+    .where(buildSessionCondition(filter, null));
+  return row?.date ?? null;
+}
+
 export async function getStatistics(reader: Reader, filter: StatisticsFilter): Promise<Statistics> {
   const { period, today } = filter;
-  const startDate = getPeriodStart(period, today);
+  const startDate =
+    getPeriodStart(period, today) ?? (await getFirstSessionDate(reader, filter)) ?? today;
+  const timeline = createTimeline(startDate, today);
   const isInPeriod = buildSessionCondition(filter, startDate);
-  const month = sql<string>`substr(${sessions.date}, 1, 7)`;
+  const keyLength = sql.raw(String(BUCKET_KEY_LENGTHS[timeline.bucketUnit]));
+  const bucketKey = sql<string>`substr(${sessions.date}, 1, ${keyLength})`;
 
   const sessionTotals = await reader.orm
     .select({
-      month,
+      bucketKey,
       effort: sessions.effort,
       sessionCount: count(),
       minutes: sql<number>`sum(${sessions.durationMin})`,
     })
     .from(sessions)
     .where(isInPeriod)
-    .groupBy(month, sessions.effort);
+    .groupBy(bucketKey, sessions.effort);
   const roundTotals = await reader.orm
     .select({
-      month,
+      bucketKey,
       belt: rounds.partnerBelt,
       roundCount: count(),
       tapsGiven: sql<number>`sum(${rounds.tapsGiven})`,
@@ -90,11 +110,11 @@ export async function getStatistics(reader: Reader, filter: StatisticsFilter): P
     .from(sessions)
     .crossJoin(rounds)
     .where(and(isInPeriod, eq(rounds.sessionId, sessions.id)))
-    .groupBy(month, rounds.partnerBelt);
+    .groupBy(bucketKey, rounds.partnerBelt);
   const drillTotals = await listDrillTotals(reader, filter, startDate);
 
   return {
-    ...calculateStatistics({ sessionTotals, roundTotals, startDate, today }),
+    ...calculateStatistics(timeline, sessionTotals, roundTotals),
     mostDrilled: drillTotals
       .filter(({ periodCount }) => periodCount > 0)
       .sort((left, right) => right.periodCount - left.periodCount)

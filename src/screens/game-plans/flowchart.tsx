@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -29,6 +29,7 @@ type FlowchartProps = {
   /** Called with null for a press on the background. */
   onPressNode: (nodeId: string | null) => void;
   onPressEdge: (edge: GamePlanEdge) => void;
+  onDragStart: (nodeId: string) => void;
   /** Resolves to whether the move was saved. */
   onMoveNode: (nodeId: string, origin: Point) => Promise<boolean>;
 };
@@ -54,15 +55,24 @@ export function Flowchart({
   isReadOnly,
   onPressNode,
   onPressEdge,
+  onDragStart,
   onMoveNode,
 }: FlowchartProps): ReactNode {
-  const { nodes, edges } = graph;
+  const { edges } = graph;
+  // The selected node is last, so it is drawn and hit above the others.
+  const nodes = useMemo(
+    () => [
+      ...graph.nodes.filter(({ id }) => id !== selectedNodeId),
+      ...graph.nodes.filter(({ id }) => id === selectedNodeId),
+    ],
+    [graph.nodes, selectedNodeId],
+  );
   const { camera, panBy, constrainToContent } = controls;
   const origins = useSharedValue(getNodeOrigins(nodes));
   const draggedNodeId = useSharedValue<string | null>(null);
   const drawnNodeIds = useDrawnNodeIds(nodes, controls);
 
-  useEffect(() => origins.set(getNodeOrigins(nodes)), [origins, nodes]);
+  useEffect(() => origins.set(getNodeOrigins(graph.nodes)), [origins, graph.nodes]);
 
   function saveMove(nodeId: string, { x, y }: Point): void {
     void onMoveNode(nodeId, { x: Math.round(x), y: Math.round(y) }).then((isSaved) => {
@@ -81,8 +91,10 @@ export function Flowchart({
       draggedNodeId.set(canDrag ? findNodeAt(nodes, toContentPoint(camera.get(), { x, y })) : null);
     })
     .onStart(({ numberOfPointers }) => {
-      if (numberOfPointers > 1) {
-        draggedNodeId.set(null);
+      const nodeId = numberOfPointers === 1 ? draggedNodeId.get() : null;
+      draggedNodeId.set(nodeId);
+      if (nodeId) {
+        scheduleOnRN(onDragStart, nodeId);
       }
     })
     .onChange(({ changeX, changeY }) => {

@@ -103,6 +103,7 @@ function PlanSheet({ plan }: { plan: GamePlan }): ReactNode {
         isReadOnly={!isPro}
         onPressNode={pressNode}
         onPressEdge={openEdge}
+        onDragStart={setSelectedNodeId}
         onMoveNode={moveNode}
       />
     );

@@ -17,6 +17,12 @@ const DRAWING_BOUNDS = {
   width: guideSizes.zoomedDrawingWidth,
   height: (guideSizes.zoomedDrawingWidth * DRAWING_HEIGHT) / DRAWING_WIDTH,
 };
+/** The middle three quarters of the width, so the drawing opens larger than it was on its page. */
+const INITIAL_BOUNDS = {
+  ...DRAWING_BOUNDS,
+  x: DRAWING_BOUNDS.width / 8,
+  width: DRAWING_BOUNDS.width * 0.75,
+};
 const SCALE_LIMITS = { minScale: 0.3, maxScale: 2 };
 
 type ZoomDialogProps = PropsWithChildren<{
@@ -34,7 +40,7 @@ export function ZoomDialog({
   onClose,
   children,
 }: ZoomDialogProps): ReactNode {
-  const controls = usePanZoom(DRAWING_BOUNDS, SCALE_LIMITS);
+  const controls = usePanZoom(DRAWING_BOUNDS, SCALE_LIMITS, INITIAL_BOUNDS);
   const { camera, panBy, constrainToContent, centerOn, fitBounds } = controls;
 
   const panGesture = Gesture.Pan()
