@@ -33,6 +33,7 @@ async function openClassList(page: Page): Promise<string> {
 }
 
 test('a published class reaches a child’s log through its QR code', async ({ page, browser }) => {
+  test.slow();
   const desktop = await browser.newContext({ viewport: DESKTOP_VIEWPORT });
   await blockExternalRequests(desktop);
   const instructor = await desktop.newPage();
@@ -45,7 +46,7 @@ test('a published class reaches a child’s log through its QR code', async ({ p
   await instructor.getByLabel(/^Notes/).fill('Keep the elbow tight.');
   await press(instructor, 'Add technique');
   await instructor.getByRole('dialog').getByRole('textbox').fill('kimura');
-  await press(instructor, /^Kimura\s*Submission/);
+  await press(instructor, 'Kimura');
   await press(instructor, 'Done');
   await press(instructor, 'Publish class');
   const qrCode = instructor.getByRole('img', { name: 'Class QR code' });

@@ -4,7 +4,7 @@ import type { Account } from '@/domain/account';
 
 import { createTestAccount, getEmulatorAdmin } from '../../dev/emulators/admin';
 import { grantPro } from '../../functions/admin/commands';
-import { signInDirectly, signInWithCode } from '../support/account';
+import { signInWithCode, waitForSyncStatus } from '../support/account';
 import {
   completeOnboarding,
   expect,
@@ -20,9 +20,7 @@ test.use({ viewport: DESKTOP_VIEWPORT });
 
 async function startSubscriberLog(page: Page): Promise<Account> {
   const account = await createTestAccount({ proDayCount: 30 });
-  await openWebApp(page);
-  await press(page, 'Sign in');
-  await signInWithCode(page, account);
+  await openWebApp(page, account);
   await page.getByText('What is your name?').waitFor();
   await completeOnboarding(page);
   return account;
@@ -43,13 +41,14 @@ test.describe('the gate', () => {
   test('opens the log again after its copy was removed', async ({ page }) => {
     const account = await startSubscriberLog(page);
     await navigateTo(page, '/account');
-    await page.getByLabel('Cloud sync: Synced').waitFor();
+    await waitForSyncStatus(page, 'Synced');
     await press(page, 'Sign out');
     await press(page, 'Sign out and remove the copy');
     await page.getByText('Not signed in').waitFor();
     await press(page, 'Close');
     await page.getByText('Your training log, at a desk').waitFor();
-    await signInDirectly(page, account);
+    await press(page, 'Sign in');
+    await signInWithCode(page, account);
     await expect(page.getByText('Alex', { exact: true })).toBeVisible();
   });
 

@@ -1,5 +1,5 @@
 /** The class code on a gym's screen and on paper. Lengths are shares of the QR code's size. */
-export const posterProportions = { code: 0.25, title: 0.12, text: 0.052, quietZone: 0.1 } as const;
+export const posterProportions = { code: 0.25, title: 0.12, text: 0.052, gap: 0.1 } as const;
 
 export const posterSizes = {
   /** The QR code's largest share of the window's height, and of its width in two columns. */

@@ -10,7 +10,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfileState } from '@/hooks/use-profiles';
 import { StoredSessionForm } from '@/screens/sessions/edit-session-screen';
 
-function CheckedInCard({ session: { clubClassId } }: { session: Session }): ReactNode {
+function CheckedInCard({ session: { clubClassId, notes } }: { session: Session }): ReactNode {
   const { profiles } = useProfileState();
   const profileIds = useDatabaseQuery(['checkedInProfileIds', clubClassId], (reader) =>
     listCheckedInProfileIds(reader, clubClassId ?? ''),
@@ -20,9 +20,9 @@ function CheckedInCard({ session: { clubClassId } }: { session: Session }): Reac
     clubClassId && (
       <RowCard>
         <ListRow
-          title="Checked in"
+          title={profiles.length > 1 ? `Checked in: ${names.join(', ')}` : 'Checked in'}
+          subtitle={notes}
           leading={<Icon source={CircleCheck} color="success" />}
-          value={names.join(', ')}
         />
       </RowCard>
     )

@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Circle from 'lucide-react-native/icons/circle';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { BeltBar } from '@/components/belt-bar';
 import { FullScreenLayout } from '@/components/full-screen-layout';
+import { Icon } from '@/components/icon';
 import { DisplayText } from '@/components/panel/display-text';
 import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
 import { ScreenHeader } from '@/components/screen-header';
@@ -30,6 +32,8 @@ import { spacing } from '@/theme';
 
 import { useClassTime } from './use-class-time';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function ClassDisplay({ clubClass }: { clubClass: ClubClass }): ReactNode {
   const day = formatRelativeDate(getClassSchedule(clubClass).date, useToday());
   const time = useClassTime(clubClass);
@@ -39,7 +43,7 @@ function ClassDisplay({ clubClass }: { clubClass: ClubClass }): ReactNode {
         {clubClass.clubName}
       </DisplayText>
       <DisplayText size="large" numberOfLines={2}>
-        {formatSessionTitle(clubClass)}
+        {formatSessionTitle(clubClass).replace('open mat', `open${NO_BREAK_SPACE}mat`)}
       </DisplayText>
       <View style={styles.displayRow}>
         <DisplayText>{day}</DisplayText>
@@ -116,6 +120,7 @@ export function ConfirmStep({ scan, error, onConfirm, onBack }: ConfirmStepProps
         />
       }
       error={error}
+      contentStyle={profiles.length === 1 && styles.centered}
       footer={
         <Button
           label={`Check in${people}${day}`}
@@ -149,6 +154,9 @@ export function ConfirmStep({ scan, error, onConfirm, onBack }: ConfirmStepProps
                 title={name}
                 accessibilityLabel={name}
                 leading={<BeltBar belt={belt} stripes={stripes} size="small" />}
+                trailing={
+                  !selectedIds.includes(id) && <Icon source={Circle} color="secondaryText" />
+                }
                 isSelected={selectedIds.includes(id)}
                 onPress={() => toggleProfile(id)}
               />
@@ -162,6 +170,7 @@ export function ConfirmStep({ scan, error, onConfirm, onBack }: ConfirmStepProps
 }
 
 const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
   display: { flexGrow: 0, gap: spacing.md, padding: spacing.xl },
   displayRow: {
     flexDirection: 'row',

@@ -44,7 +44,7 @@ export function ClassPoster({
       style={[
         styles.poster,
         isLandscape && styles.landscape,
-        { gap: qrSize * posterProportions.quietZone },
+        { gap: qrSize * posterProportions.gap },
       ]}
     >
       <QrCode value={createCheckInLink(code)} size={qrSize} accessibilityLabel="Class QR code" />
