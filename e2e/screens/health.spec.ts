@@ -19,7 +19,14 @@ async function setHealthState(page: Page, state: Partial<FakeHealthState>): Prom
 test('health and watch', async ({ page }) => {
   await openApp(page, { demoLog: 'small', now: SCREENSHOT_TIME });
   await setSubscription(page, 'pro');
-  await setHealthState(page, { promptAnswer: 'notGranted' });
+  await setHealthState(page, { access: 'installRequired' });
+  await navigateTo(page, '/health');
+  await getControl(page, 'Install').waitFor();
+  await captureScreen(page, 'health-install');
+  await press(page, 'Close');
+  await page.waitForURL('/');
+
+  await setHealthState(page, { access: 'notGranted', promptAnswer: 'notGranted' });
   await navigateTo(page, '/health');
   await getControl(page, 'Apple Health').waitFor();
   await captureScreen(page, 'health-off');

@@ -74,10 +74,17 @@ test('videos', async ({ page }, testInfo) => {
 });
 
 test('notebook photos and dictation', async ({ page }) => {
-  // The browser's recognizer needs a microphone and its vendor's service.
+  // The browser's recognizer needs a microphone and its vendor's service. This one is refused once.
   await page.addInitScript(() => {
     class ScriptedRecognition extends EventTarget {
+      static startCount = 0;
       start(): void {
+        ScriptedRecognition.startCount += 1;
+        if (ScriptedRecognition.startCount === 1) {
+          this.dispatchEvent(Object.assign(new Event('error'), { error: 'not-allowed' }));
+          this.stop();
+          return;
+        }
         const phrase = [{ transcript: 'Keep the elbow tight and walk the hips away' }];
         const event = Object.assign(new Event('result'), { resultIndex: 0, results: [phrase] });
         setTimeout(() => this.dispatchEvent(event));
@@ -98,6 +105,9 @@ test('notebook photos and dictation', async ({ page }) => {
   await press(page, 'Dictate');
   await captureScreen(page, 'dictation-question');
   await press(page, 'Dictate online');
+  await page.getByText(/access is off/).waitFor();
+  await captureScreen(page, 'dictation-denied');
+  await press(page, 'Dictate');
   await page.getByText(/^Keep the elbow/).waitFor();
   await captureScreen(page, 'dictation');
   await press(page, 'Stop');

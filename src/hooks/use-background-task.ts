@@ -1,7 +1,6 @@
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
+import { addResumeListener } from '@/services/app-events';
 import { createTaskScheduler } from '@/services/task-scheduler';
 
 import { useDatabase } from './app-context';
@@ -19,18 +18,15 @@ export function useBackgroundTask(
 
   useEffect(() => {
     const { scheduleRun, scheduleRetry, stop } = createTaskScheduler(() => runTask());
-    const unsubscribeFromDatabase = database.subscribe(scheduleRun);
-    const unsubscribe = subscribe?.(scheduleRun);
-    const subscriptions = [
-      AppState.addEventListener('change', (state) => state === 'active' && scheduleRetry()),
-      addNetworkStateListener(({ isConnected }) => isConnected && scheduleRetry()),
+    const unsubscribers = [
+      database.subscribe(scheduleRun),
+      subscribe?.(scheduleRun),
+      addResumeListener(scheduleRetry),
     ];
     scheduleRun();
     return () => {
       stop();
-      unsubscribeFromDatabase();
-      unsubscribe?.();
-      subscriptions.forEach((subscription) => subscription.remove());
+      unsubscribers.forEach((unsubscribe) => unsubscribe?.());
     };
   }, [database, subscribe]);
 }

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { HEALTH_LINK, listWorkoutOffers } from '@/db/repositories/health';
 import type { MeasuredWorkout, WorkoutOffer } from '@/domain/workout';
@@ -8,6 +7,7 @@ import { useServices } from '@/hooks/app-context';
 import { useDatabaseQuery, useLocalValue } from '@/hooks/use-database-query';
 import { useProAccess } from '@/hooks/use-pro-access';
 import { useProfileState } from '@/hooks/use-profiles';
+import { addForegroundListener } from '@/services/app-events';
 import type { HealthAccess, HealthStore } from '@/services/health/health-store';
 import { readRecentWorkouts } from '@/sync/health-sync';
 
@@ -39,13 +39,7 @@ function useHealthQuery<Result>(name: string, read: () => Promise<Result>): UseQ
     retry: false,
   });
   const { refetch } = query;
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && void refetch({ cancelRefetch: false }),
-    );
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => addForegroundListener(() => void refetch({ cancelRefetch: false })), [refetch]);
   return query;
 }
 

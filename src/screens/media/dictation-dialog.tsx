@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,7 @@ export function DictationDialog({
   onError,
   onClose,
 }: DictationDialogProps): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const dictation = useRef<Dictation>(null);
   const [phrases, setPhrases] = useState<string[]>([]);
   const [partialText, setPartialText] = useState('');

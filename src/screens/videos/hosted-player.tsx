@@ -17,8 +17,7 @@ const LOAD_TIMEOUT_MS = 20_000;
 
 /** Keeps the web view on `origin`, and hands a link that leaves it to the system. */
 function shouldLoadRequest({ url, isTopFrame }: ShouldStartLoadRequest, origin: string): boolean {
-  // Android sends no `isTopFrame`: it asks about the top frame only.
-  if (isTopFrame === false || url === 'about:blank' || `${url}/`.startsWith(`${origin}/`)) {
+  if (!isTopFrame || url === 'about:blank' || `${url}/`.startsWith(`${origin}/`)) {
     return true;
   }
   if (url.startsWith('https://')) {
