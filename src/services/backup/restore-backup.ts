@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '@/db/database';
+import { assertProAccess } from '@/db/entitlement';
 import { getLocalValue, setLocalValue } from '@/db/local-values';
 import { listReassignedRecords, listSetupRecords } from '@/db/profile-records';
 import { applyLocalChanges } from '@/db/record-versions';
@@ -88,6 +89,9 @@ async function restoreRecordFiles(
   { recordFiles }: Backup,
   { merges, shouldUndelete, isLogSynced, reportProgress }: RestoreOptions,
 ): Promise<void> {
+  if (transaction.isSubscriptionRequired) {
+    await assertProAccess(transaction);
+  }
   for (const [index, { type, readVersions }] of recordFiles.entries()) {
     const { changes, deletedLater } = await compareVersions(
       transaction,
