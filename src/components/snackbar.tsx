@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mainButton,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingRight: spacing.md, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

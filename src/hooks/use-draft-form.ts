@@ -20,13 +20,20 @@ type DraftFormOptions<Values extends FieldValues> = {
   /** Identifies the form's draft, such as `session:<id>`. */
   draftKey: string;
   schema: z.ZodType<Values, Values>;
-  /** Read on the first render only. A new record's id belongs here, so a retry reuses it. */
+  /** Read on the first render. A new record's id belongs here, so a retry reuses it. */
   initialValues: Values;
+  /**
+   * Set it when `initialValues` is a stored record that sync can change. Each field then follows
+   * `initialValues` until the user edits it, so a save does not revert another device's change.
+   */
+  followsInitialValues?: boolean;
   /** Runs before `save`, outside the transaction, for values that a server stores. */
   send?: (values: Values) => Promise<unknown>;
   save?: (transaction: Transaction, values: Values) => Promise<unknown>;
   onSaved?: (values: Values) => void;
 };
+
+type Draft<Values> = Values & { editedFields?: string[] };
 
 export type DraftForm<Values extends FieldValues> = {
   values: Values;
@@ -46,21 +53,26 @@ export function useDraftForm<Values extends FieldValues>({
   draftKey,
   schema,
   initialValues,
+  followsInitialValues,
   send,
   save,
   onSaved,
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const drafts = useDraftStore();
-  const [isDraftRestored, setIsDraftRestored] = useState(drafts.getDraft(draftKey) !== undefined);
+  const [restoredDraft] = useState(() => drafts.getDraft(draftKey) as Draft<Values> | undefined);
+  const [isDraftRestored, setIsDraftRestored] = useState(restoredDraft !== undefined);
+  const [editedFields, setEditedFields] = useState(restoredDraft?.editedFields ?? []);
   const [saveError, setSaveError] = useState<string | null>(null);
   // True from a submit until it fails or a field changes.
   const isSubmitLocked = useRef(false);
 
   const form = useForm<Values>({
     resolver: zodResolver(schema),
-    defaultValues: { ...initialValues, ...drafts.getDraft(draftKey) } as DefaultValues<Values>,
+    defaultValues: { ...initialValues, ...restoredDraft } as DefaultValues<Values>,
   });
-  const values = useWatch({ control: form.control }) as Values;
+  const formValues = useWatch({ control: form.control }) as Values;
+  const editedValues = Object.fromEntries(editedFields.map((name) => [name, formValues[name]]));
+  const values = followsInitialValues ? { ...initialValues, ...editedValues } : formValues;
   const errors = Object.fromEntries(
     Object.entries(form.formState.errors).map(([name, error]) => [name, error?.message]),
   ) as DraftForm<Values>['errors'];
@@ -69,18 +81,26 @@ export function useDraftForm<Values extends FieldValues>({
     setSaveError(describeWriteError(error));
   }
 
-  function setValues(changes: Partial<Values>): void {
-    isSubmitLocked.current = false;
+  function assignFields(changes: Partial<Values>): void {
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name as FieldPath<Values>, value as PathValue<Values, FieldPath<Values>>, {
         shouldValidate: form.formState.isSubmitted,
       });
     }
-    drafts.saveDraft(draftKey, form.getValues()).catch(showSaveError);
+  }
+
+  function setValues(changes: Partial<Values>): void {
+    isSubmitLocked.current = false;
+    assignFields(changes);
+    const previousDraft = drafts.getDraft(draftKey) as Draft<Values> | undefined;
+    const fields = [...new Set([...(previousDraft?.editedFields ?? []), ...Object.keys(changes)])];
+    setEditedFields(fields);
+    drafts.saveDraft(draftKey, { ...form.getValues(), editedFields: fields }).catch(showSaveError);
   }
 
   function discardDraft(): void {
     form.reset(initialValues);
+    setEditedFields([]);
     setIsDraftRestored(false);
     drafts.discardDraft(draftKey).catch(showSaveError);
   }
@@ -108,6 +128,9 @@ export function useDraftForm<Values extends FieldValues>({
   function submit(): void {
     if (!isSubmitLocked.current) {
       isSubmitLocked.current = true;
+      if (followsInitialValues) {
+        assignFields(values);
+      }
       void form.handleSubmit(commitValues, rejectSubmit)();
     }
   }

@@ -179,3 +179,16 @@ it('opens Rounds after the save when Add rounds is on', async () => {
   await press('Save');
   expect(await screen.findByText('Round 1')).toBeVisible();
 });
+
+it('keeps notes that were synced after an unsaved edit to another field', async () => {
+  const sessionId = await addSession(database, profileId);
+  await renderApp(testDatabase, { url: `/sessions/${sessionId}/edit` });
+  await press('Effort 5');
+  screen.unmount();
+  await database.write(({ orm }) => orm.update(sessions).set({ notes: 'From the tablet' }));
+
+  await renderApp(testDatabase, { url: `/sessions/${sessionId}/edit` });
+  await press('Save');
+
+  expect(await listSessions()).toMatchObject([{ effort: 5, notes: 'From the tablet' }]);
+});

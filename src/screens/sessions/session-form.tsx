@@ -61,6 +61,7 @@ export function SessionForm({
     draftKey,
     schema: createSessionFormSchema(today, storedDate ?? null),
     initialValues,
+    followsInitialValues: storedDate !== undefined,
     save,
     onSaved: ({ id, shouldAddRounds }) =>
       shouldAddRounds ? router.replace(`/sessions/${id}/rounds`) : goBack(),
