@@ -6,6 +6,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
@@ -74,6 +75,7 @@ export function SettingsScreen(): ReactNode {
           trailing={<ProBadge />}
           onPress={() => router.navigate('/export')}
         />
+        <ListRow title="Privacy" icon={Shield} onPress={() => router.navigate('/privacy')} />
       </RowCard>
       <AppText
         variant="caption"
