@@ -1,9 +1,9 @@
 import { createTestAccount, getEmulatorAdmin } from '../../dev/emulators/admin';
 import { grantPro } from '../../functions/admin/commands';
-import { signInDirectly, waitForSyncStatus } from '../support/account';
+import { signInDirectly } from '../support/account';
 import {
+  completeOnboarding,
   getControl,
-  navigateTo,
   openApp,
   press,
   SCREENSHOT_TIME,
@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/app';
 import { captureScreen } from '../support/capture';
-import { DESKTOP_VIEWPORT, openWebApp, requireSubscription, seedClass } from '../support/web-app';
+import { DESKTOP_VIEWPORT, openWebApp, seedClass } from '../support/web-app';
 
 const DAY_MS = 24 * 60 * 60_000;
 const A4_VIEWPORT = { width: 794, height: 1123 };
@@ -57,13 +57,9 @@ test('desktop landing', async ({ page }) => {
 
 test('desktop read-only', async ({ page }) => {
   const account = await createTestAccount({ proDayCount: 30 });
-  await openApp(page, { demoLog: 'small' });
-  await signInDirectly(page, account);
-  await navigateTo(page, '/account');
-  await waitForSyncStatus(page, 'Synced');
+  await openWebApp(page, account);
+  await completeOnboarding(page);
   await grantPro(getEmulatorAdmin(), account.uid, Date.now() - DAY_MS);
-  await requireSubscription(page);
-  await page.goto('/');
   await page.getByText(/^Read-only/).waitFor();
   await captureScreen(page, 'read-only');
 });
@@ -112,4 +108,19 @@ test('desktop instructor', async ({ page }) => {
   await page.setViewportSize(A4_VIEWPORT);
   await page.emulateMedia({ media: 'print' });
   await captureScreen(page, 'class-code-print');
+});
+
+test('web app in a phone’s browser', async ({ page }) => {
+  const account = await createTestAccount({ isInstructor: true });
+  const code = await seedClass({ ownerUid: account.uid });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openWebApp(page);
+  await captureScreen(page, 'web-landing');
+  await signInDirectly(page, account);
+  await press(page, 'Publish a class');
+  await getControl(page, 'More').waitFor();
+  await captureScreen(page, 'web-classes');
+  await press(page, new RegExp(`^Show code ${code}`));
+  await page.getByRole('img', { name: 'Class QR code' }).locator('svg').waitFor();
+  await captureScreen(page, 'web-class-code');
 });

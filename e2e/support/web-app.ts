@@ -11,13 +11,9 @@ import { createClubClass } from '../../test/club-class';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-/** Makes the dev entry behave as the production web app from the next load on. */
-export async function requireSubscription(page: Page): Promise<void> {
-  await page.addInitScript(() => localStorage.setItem('isSubscriptionRequired', 'true'));
-}
-
+/** Opens the dev entry with the production web app's gate, signed in when `account` is given. */
 export async function openWebApp(page: Page, account?: Account): Promise<void> {
-  await requireSubscription(page);
+  await page.addInitScript(() => localStorage.setItem('isSubscriptionRequired', 'true'));
   await openApp(page);
   if (account) {
     await signInDirectly(page, account);

@@ -2,11 +2,9 @@
 export const posterProportions = { code: 0.25, title: 0.12, text: 0.052, gap: 0.1 } as const;
 
 export const posterSizes = {
-  /** The QR code's largest share of the window's height, and of its width in two columns. */
-  maxHeightShare: 0.64,
-  maxWidthShare: 0.4,
-  /** Its share of the window's width in one column. */
-  narrowWidthShare: 0.8,
+  /** The QR code's largest shares of the window's width and height. */
+  landscape: { widthShare: 0.4, heightShare: 0.64 },
+  portrait: { widthShare: 0.8, heightShare: 0.4 },
   printedQrSize: 420,
 } as const;
 

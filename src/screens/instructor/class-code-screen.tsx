@@ -24,8 +24,8 @@ function ClassCodePage({ clubClass }: { clubClass: ClubClass }): ReactNode {
   const isWeb = Platform.OS === 'web';
 
   const isLandscape = width > height;
-  const widthShare = isLandscape ? posterSizes.maxWidthShare : posterSizes.narrowWidthShare;
-  const qrSize = Math.round(Math.min(width * widthShare, height * posterSizes.maxHeightShare));
+  const { widthShare, heightShare } = isLandscape ? posterSizes.landscape : posterSizes.portrait;
+  const qrSize = Math.round(Math.min(width * widthShare, height * heightShare));
 
   function editClass(): void {
     router.push(`/instructor/${clubClass.id}`);
