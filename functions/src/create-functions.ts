@@ -1,4 +1,9 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import type { CloudFunction } from 'firebase-functions';
+import {
+  type FirestoreEvent,
+  onDocumentCreated,
+  type QueryDocumentSnapshot,
+} from 'firebase-functions/firestore';
 import { type CallableOptions, type HttpsFunction, onCall } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
@@ -24,7 +29,9 @@ type CallableName =
   | 'deleteAccount';
 
 type BackendFunctions = Record<CallableName, HttpsFunction> & {
-  purgeDeletedAccount: ReturnType<typeof onDocumentCreated<'accountDeletions/{uid}'>>;
+  purgeDeletedAccount: CloudFunction<
+    FirestoreEvent<QueryDocumentSnapshot | undefined, { uid: string }>
+  >;
   finishAccountDeletions: ScheduleFunction;
 };
 
@@ -51,7 +58,7 @@ export function createFunctions(
 
     deleteAccount: onCall((request) => markAccountDeleted(services, getCallerUid(request))),
 
-    purgeDeletedAccount: onDocumentCreated(
+    purgeDeletedAccount: onDocumentCreated<'accountDeletions/{uid}'>(
       { document: 'accountDeletions/{uid}', retry: true, timeoutSeconds: PURGE_TIMEOUT_SECONDS },
       (event) => purgeAccount(services, event.params.uid),
     ),
