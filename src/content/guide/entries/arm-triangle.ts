@@ -5,7 +5,7 @@ export const guideEntry: GuideEntry = {
   summary: 'Close one side of their neck with your arm and the other with their own shoulder.',
   captions: [
     'Wrap your right arm under their head. Walk your left hand up the mat to lift their arm.',
-    'Push that arm across their face, trap it with your head and clasp your hands palm to palm.',
+    'Push that arm across their neck, trap it with your head and clasp your hands palm to palm.',
     'Keep your head low and take your legs across to the side of the trapped arm.',
     'Drop your hips, walk your feet away from theirs and sink your shoulder into their neck.',
   ],

@@ -7,7 +7,7 @@ export const guideEntry: GuideEntry = {
     'Tuck your chin and pull down on the arm over your shoulder with both hands.',
     'Fall to your right, away from that choking arm, and get your head to the mat below theirs.',
     'Kick free of the bottom hook. Slide your hips over that leg until your shoulders are on the mat.',
-    'Block their top knee so they cannot mount. Turn toward them and come up on your left elbow.',
+    'Seen from the other side: block their top knee, turn toward them and come up on your left elbow.',
     'Drive your chest onto theirs, hold their head and far arm, and settle on top in half guard.',
   ],
   keyDetails: [

@@ -7,7 +7,7 @@ export const guideEntry: GuideEntry = {
     'Lie on your back and pull your heels close to your hips, about shoulder width apart. Keep your elbows in.',
     'Drive through your feet and lift your hips as high as they will go.',
     'Turn onto your right shoulder. Look over it and reach across with your left arm, hips still high.',
-    'Turn back and lower your hips with your feet still planted. Repeat over the other shoulder.',
+    'Seen from the other side: lower your hips, then bridge over your left shoulder and reach with your right arm.',
   ],
   keyDetails: [
     'Go up first, then over.',

@@ -20,5 +20,5 @@ export const guideEntry: GuideEntry = {
     'Squeezing the jaw or windpipe instead of the sides of the neck.',
   ],
   safety:
-    'This choke can put someone to sleep with little warning. Tighten slowly and let go at once if they tap or go limp. If they pass out, call the coach straight away.',
+    'This choke can put someone to sleep with little warning. Tighten slowly and let go at once if they tap or go limp. If they pass out, get help at once.',
 };

@@ -21,5 +21,5 @@ export const guideEntry: GuideEntry = {
     'Holding on after they have passed your guard.',
   ],
   safety:
-    'A guillotine presses on the windpipe and can strain the neck. Tighten slowly, never twist or yank the head, and let go at once if they tap, gurgle or go limp.',
+    'A guillotine presses on the windpipe and can strain the neck. Tighten slowly, never twist or yank the head, and let go at once if they tap, gurgle or go limp. If they pass out, get help at once.',
 };

@@ -19,5 +19,6 @@ export const guideEntry: GuideEntry = {
     'Leaning over them as you stand, which lets them pull you back down.',
     'Leaving your feet level and within reach of their hands.',
     'Reaching behind you to undo their ankles, which gives away a triangle.',
+    'Dropping or slamming them, which can injure their head and neck.',
   ],
 };

@@ -8,7 +8,7 @@ export const guideEntry: GuideEntry = {
     'Wrap their left ankle and put your right foot on their hip. Lift your hips to tip them backward.',
     'As they land, sit up and pinch your knees around their leg. Keep your right foot on the outside of the hip.',
     'Trap their foot in your armpit. Slide your right wrist under their Achilles tendon and join your hands.',
-    'Lean onto your right side and push on their hip. Drive your hips forward and slowly arch back.',
+    'Push on their hip with your foot. Drive your hips forward and slowly arch back, toward your right side.',
   ],
   keyDetails: [
     'Slide back along the shin until their foot catches behind your armpit.',

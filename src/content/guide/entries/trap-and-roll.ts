@@ -4,7 +4,7 @@ export const guideEntry: GuideEntry = {
   title: 'Trap and roll from mount',
   summary: 'Take away the arm and foot on one side, then bridge and roll them over that side.',
   captions: [
-    'Pin their wrist to your chest with your left hand. Grip above the same elbow with your right.',
+    'Pin their left wrist to your chest with your left hand. Grip above the same elbow with your right.',
     'Step your right foot outside their ankle to trap it. Bring both heels close to your hips.',
     'Drive your hips up high and look over your right shoulder, so their weight tips forward.',
     'Roll over that shoulder and onto your knees. They have no hand or foot there to stop you.',

@@ -7,7 +7,7 @@ export const guideEntry: GuideEntry = {
   captions: [
     'Hold both wrists. Push their left hand into their belly and keep their right arm on your chest.',
     'Lift your hips and throw your right leg over their left shoulder. Cross your ankles behind them.',
-    'Move their arm across and hold your right shin. Push off their hip with your left foot to pivot right.',
+    'Seen from the other side: move their arm across and hold your right shin. Left foot on their hip, pivot right.',
     'With your right calf across the back of their neck, close your left knee over your right ankle.',
     'Squeeze your knees together, lift your hips and slowly pull their head down.',
   ],
@@ -22,5 +22,5 @@ export const guideEntry: GuideEntry = {
     'Staying square, which lets them stack you.',
   ],
   safety:
-    'A triangle can put someone to sleep in seconds. Squeeze slowly and open your legs at once if they tap or go limp. Let go if they stack you onto your neck or lift you.',
+    'A triangle can put someone to sleep in seconds. Squeeze slowly and open your legs at once if they tap or go limp. If they pass out, get help at once. Let go if they stack you onto your neck or lift you.',
 };

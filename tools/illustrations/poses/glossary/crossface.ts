@@ -2,7 +2,7 @@ import { derivePose, opponent, performer } from '../../pose';
 import { SIDE_CONTROL } from '../positions/side-control';
 
 export const pose = derivePose(SIDE_CONTROL, {
-  camera: { yaw: -128, pitch: 24, closeUp: { target: opponent.neck(0, 2, 12), radius: 40 } },
+  camera: { yaw: -150, pitch: 20, closeUp: { target: opponent.neck(0, -2, 12), radius: 40 } },
   compression: 2.5,
   performer: {
     leftLeg: { jointTarget: [-72, 7, 52], effectorTarget: [-50, 7, 86], foot: 'point' },
@@ -10,5 +10,5 @@ export const pose = derivePose(SIDE_CONTROL, {
     chest: { up: [-0.15, 0.05, -1], front: [0.4, -1, 0] },
   },
   opponent: { head: { pitch: 6, yaw: -50 } },
-  highlights: [{ target: performer.leftUpperArm(0.2), radius: 12 }],
+  highlights: [{ target: performer.leftUpperArm(0.3), radius: 11 }],
 });

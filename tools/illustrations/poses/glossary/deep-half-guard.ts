@@ -2,7 +2,7 @@ import { opponent, type Pose } from '../../pose';
 
 /** The performer lies under the hips, head behind the opponent, and hugs the trapped right thigh. */
 export const pose: Pose = {
-  camera: { yaw: 16, pitch: 26 },
+  camera: { yaw: -54, pitch: 36 },
   compression: 2,
   performer: {
     position: [8, 13, 0],
@@ -16,11 +16,11 @@ export const pose: Pose = {
   },
   opponent: {
     position: [-38, 40, -14],
-    pelvis: { up: [0.1, 1, -0.4], front: [0.6, 0, -1] },
-    chest: { up: [0.25, 1, -0.8], front: [0.6, -0.4, -1] },
-    head: { pitch: 10, yaw: 35 },
-    leftArm: { jointTarget: [-40, 42, -58], effectorTarget: [-36, 16, -72], hand: 'flat' },
-    rightArm: { jointTarget: [0, 48, -44], effectorTarget: [10, 20, -56], hand: 'flat' },
+    pelvis: { up: [0.2, 1, -0.8], front: [0.6, 0, -1] },
+    chest: { up: [0.3, 1, -1.1], front: [0.6, -0.6, -1] },
+    head: { pitch: 20, yaw: 60 },
+    leftArm: { jointTarget: [-44, 34, -62], effectorTarget: [-42, 3, -72], hand: 'flat' },
+    rightArm: { jointTarget: [-2, 36, -46], effectorTarget: [6, 10, -54], hand: 'flat' },
     leftLeg: { jointTarget: [-62, 7, -40], effectorTarget: [-82, 6, -6], foot: 'point' },
     rightLeg: { jointTarget: [10, 36, -2], effectorTarget: [46, 18, 0], foot: 'point' },
   },

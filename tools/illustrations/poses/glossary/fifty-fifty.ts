@@ -26,7 +26,7 @@ function createFigure(partner: typeof opponent): FigurePose {
 }
 
 export const pose: Pose = {
-  camera: { yaw: -14, pitch: 46 },
+  camera: { yaw: -6, pitch: 64 },
   compression: 2,
   performer: createFigure(opponent),
   opponent: rotateFigure(createFigure(performer), { degrees: 180 }),

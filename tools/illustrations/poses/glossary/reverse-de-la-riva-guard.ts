@@ -1,7 +1,7 @@
 import { opponent, performer, type Pose } from '../../pose';
 
 export const pose: Pose = {
-  camera: { yaw: -4, pitch: 16 },
+  camera: { yaw: 168, pitch: 12 },
   performer: {
     position: [0, 16, -6],
     pelvis: { up: [-1, 0, 0.3], front: [0, 0.8, 0.6] },
@@ -14,15 +14,15 @@ export const pose: Pose = {
     },
     rightArm: { jointTarget: [-8, 7, 26], effectorTarget: opponent.rightShin(0.88, [0, 0, 6]) },
     leftLeg: {
-      jointTarget: [4, 60, -18],
-      effectorTarget: opponent.pelvis(14, -6, 18),
+      jointTarget: [-8, 64, -20],
+      effectorTarget: opponent.pelvis(14, 6, 18),
       foot: 'hook',
     },
     rightLeg: {
-      jointTarget: [20, 36, 24],
-      effectorTarget: opponent.rightThigh(0.6, [12, -9, -4]),
+      jointTarget: [22, 36, 22],
+      effectorTarget: opponent.rightThigh(0.6, [8, -10, -10]),
       foot: 'hook',
-      toeDirection: [-0.3, 0.5, -1],
+      toeDirection: [-0.5, 0.8, -0.5],
       isLocked: true,
     },
   },
@@ -36,8 +36,8 @@ export const pose: Pose = {
       effectorTarget: opponent.leftThigh(0.3, [3, 2, 11]),
       hand: 'open',
     },
-    rightArm: { jointTarget: [22, 86, -26], effectorTarget: performer.leftThigh(1, [0, 8, -2]) },
-    leftLeg: { jointTarget: [58, 40, 32], effectorTarget: [82, 7, 36], foot: 'flat' },
+    rightArm: { jointTarget: [22, 88, -34], effectorTarget: performer.leftThigh(1, [2, 8, -2]) },
+    leftLeg: { jointTarget: [52, 40, 32], effectorTarget: [72, 7, 34], foot: 'flat' },
     rightLeg: { jointTarget: [24, 48, 2], effectorTarget: [26, 7, 2], foot: 'flat' },
   },
   highlights: [{ target: performer.rightShin(0.95), radius: 14 }],

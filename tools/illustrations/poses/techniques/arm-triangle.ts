@@ -32,7 +32,7 @@ const raiseArm = derivePose(MOUNT, {
 });
 
 const trapArm = derivePose(raiseArm, {
-  camera: { yaw: -88, pitch: 34, closeUp: { target: [-44, 22, 4], radius: 52 } },
+  camera: { yaw: -98, pitch: 48, closeUp: { target: [-50, 22, 4], radius: 46 } },
   compression: 3.5,
   performer: {
     position: [4, 36, 4],
@@ -47,20 +47,21 @@ const trapArm = derivePose(raiseArm, {
     rightArm: { jointTarget: [-54, 9, -14], effectorTarget: [-60, 3, 17] },
   },
   opponent: {
-    head: { pitch: 10, yaw: -10 },
+    head: { pitch: -5, yaw: -15 },
     rightArm: {
-      jointTarget: [-62, 32, 4],
-      effectorTarget: [-76, 30, -24],
+      jointTarget: [-56, 35, 0],
+      effectorTarget: [-58, 28, -30],
       hand: 'open',
       shoulderElevation: 5,
       isLocked: true,
     },
+    leftArm: { jointTarget: [-16, 6, -29], effectorTarget: [14, 4, -32], hand: 'open' },
   },
-  highlights: [{ target: opponent.rightUpperArm(0.6), radius: 12 }],
+  highlights: [{ target: opponent.rightUpperArm(0.7), radius: 11 }],
 });
 
 const dismount = derivePose(trapArm, {
-  camera: { yaw: -80, pitch: 32 },
+  camera: { yaw: -92, pitch: 48 },
   performer: {
     position: [0, 42, 30],
     pelvis: { up: [-1, -0.2, -0.2], front: DOWN },
@@ -75,7 +76,6 @@ const dismount = derivePose(trapArm, {
     },
   },
   opponent: {
-    leftArm: { jointTarget: [-16, 6, -29], effectorTarget: [14, 4, -32], hand: 'open' },
     leftLeg: { jointTarget: [41, 18, -16], effectorTarget: [80, 7, -18] },
     rightLeg: { jointTarget: [41, 18, 12], effectorTarget: [80, 7, 12] },
   },
@@ -83,7 +83,7 @@ const dismount = derivePose(trapArm, {
 });
 
 const lowerHips = derivePose(dismount, {
-  camera: { yaw: -84, pitch: 34 },
+  camera: { yaw: -96, pitch: 52 },
   performer: {
     position: [-10, 17, 54],
     pelvis: { up: [-0.8, 0.2, -0.65], front: DOWN },

@@ -112,7 +112,7 @@ const clearHook = derivePose(fallToSide, {
 });
 
 const turnIn = derivePose(clearHook, {
-  camera: { yaw: -14, pitch: 42 },
+  camera: { yaw: -150, pitch: 32 },
   performer: {
     position: [2, 19, 36],
     pelvis: { up: [-1, 0.35, -0.2], front: [0, 0.1, -1] },
@@ -128,12 +128,13 @@ const turnIn = derivePose(clearHook, {
     position: [0, 13, -10],
     pelvis: { up: [-1, 0, 0], front: [0, 1, 0.4] },
     chest: { up: [-1, 0, 0], front: [0, 1, 0.3] },
-    leftArm: { jointTarget: [-26, 18, -38], effectorTarget: [-36, 30, -14], hand: 'open' },
+    leftArm: { jointTarget: [-30, 6, -46], effectorTarget: [-6, 4, -60], hand: 'open' },
     rightArm: { jointTarget: [-24, 6, 24], effectorTarget: [-20, 5, 54], hand: 'open' },
     leftLeg: { jointTarget: [22, 48, -16], effectorTarget: [54, 22, -12] },
     rightLeg: { jointTarget: [40, 7, 10], effectorTarget: [78, 7, -2] },
   },
-  arrows: [{ from: [-26, 58, 10], to: [-44, 64, -30], bend: -0.3 }],
+  arrows: [{ from: [-80, 26, 50], to: [-76, 62, 44], bend: -0.15 }],
+  highlights: [{ target: performer.rightForearm(1), radius: 10 }],
 });
 
 const settleOnTop = derivePose(turnIn, {

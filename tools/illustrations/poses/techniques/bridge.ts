@@ -1,4 +1,4 @@
-import { derivePose, performer, UP, type Pose } from '../../pose';
+import { derivePose, mirrorPose, performer, UP, type Pose } from '../../pose';
 import { SUPINE } from '../postures';
 
 const plantFeet: Pose = {
@@ -51,14 +51,10 @@ const reachOverShoulder = derivePose(liftHips, {
   highlights: [{ target: performer.rightUpperArm(0) }],
 });
 
-const lowerHips = derivePose(plantFeet, {
-  performer: {
-    position: [-2, 25, 0],
-    pelvis: { up: [-1, -0.35, 0], front: UP },
-    chest: { up: [-1, -0.3, 0], front: UP },
-    head: { pitch: 20 },
-  },
-  arrows: [{ from: [-8, 78, 0], to: [-8, 46, 0] }],
+const switchShoulder = derivePose(mirrorPose(reachOverShoulder), {
+  camera: { yaw: 184, pitch: 20 },
+  arrows: [{ from: [-22, 72, 4], to: [-88, 52, -22], bend: 0.25 }],
+  highlights: [{ target: performer.leftUpperArm(0) }],
 });
 
-export const steps: Pose[] = [plantFeet, liftHips, reachOverShoulder, lowerHips];
+export const steps: Pose[] = [plantFeet, liftHips, reachOverShoulder, switchShoulder];

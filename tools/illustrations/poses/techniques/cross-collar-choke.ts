@@ -2,12 +2,12 @@ import { derivePose, opponent, performer, UP, type Pose } from '../../pose';
 import { CLOSED_GUARD } from '../positions/closed-guard';
 
 const insertFirstHand = derivePose(CLOSED_GUARD, {
-  camera: { yaw: -54, pitch: 22 },
+  camera: { yaw: -54, pitch: 16, closeUp: { target: opponent.chest(0, -1, 18), radius: 54 } },
   compression: 2,
   performer: {
     chest: { up: [-1, 0.4, 0], front: UP },
     head: { pitch: 20 },
-    leftArm: { jointTarget: [-12, 48, -10], effectorTarget: opponent.neck(-8, -2, -1) },
+    leftArm: { jointTarget: [-12, 48, -10], effectorTarget: opponent.neck(-9, -3, 0) },
     rightArm: { jointTarget: [-16, 28, 32], effectorTarget: opponent.chest(-6, -5, 13) },
   },
   opponent: {
@@ -22,40 +22,40 @@ const insertFirstHand = derivePose(CLOSED_GUARD, {
 
 const insertSecondHand = derivePose(insertFirstHand, {
   performer: {
-    leftArm: { jointTarget: [-18, 48, -14], effectorTarget: opponent.neck(-8, -2, -1) },
-    rightArm: { jointTarget: [-8, 40, 16], effectorTarget: opponent.neck(8, -1, -1) },
+    leftArm: { jointTarget: [-12, 46, -12], effectorTarget: opponent.neck(-9, -4, 1) },
+    rightArm: { jointTarget: [-4, 40, 14], effectorTarget: opponent.neck(9, -3, 0) },
   },
   opponent: { chest: { up: [-0.85, 1, 0], front: [-1, 0, 0] }, head: { pitch: -35 } },
-  camera: { yaw: -74, pitch: 28 },
+  camera: { yaw: -72, pitch: 18, closeUp: { target: opponent.chest(0, -1, 18), radius: 54 } },
   highlights: [{ target: opponent.neck(10, -2, 2), radius: 8 }],
 });
 
 const turnWrists = derivePose(insertSecondHand, {
-  camera: { yaw: -84, pitch: 22, closeUp: { target: opponent.neck(0, -2, 8), radius: 36 } },
+  camera: { yaw: -86, pitch: 8, closeUp: { target: opponent.neck(0, -2, 8), radius: 36 } },
   performer: {
     chest: { up: [-1, 0.15, 0], front: UP },
     head: { pitch: 10 },
-    leftArm: { jointTarget: [-18, 44, -16], effectorTarget: opponent.neck(-8, 2, -1) },
-    rightArm: { jointTarget: [-8, 38, 18], effectorTarget: opponent.neck(8, 2, -1) },
+    leftArm: { jointTarget: [-12, 46, -12], effectorTarget: opponent.neck(-8, -2, 0) },
+    rightArm: { jointTarget: [-4, 40, 14], effectorTarget: opponent.neck(8, -2, 0) },
   },
-  opponent: { chest: { up: [-1, 0.75, 0], front: [-1, 0, 0] }, head: { pitch: -35 } },
+  opponent: { chest: { up: [-0.9, 1, 0], front: [-1, 0, 0] }, head: { pitch: -35 } },
   arrows: [
-    { from: opponent.neck(24, -4, 10), to: opponent.neck(12, 2, 10), bend: 0.4 },
-    { from: opponent.neck(-24, -4, 10), to: opponent.neck(-12, 2, 10), bend: -0.4 },
+    { from: opponent.neck(28, 0, 6), to: opponent.neck(15, 5, 6), bend: 0.4 },
+    { from: opponent.neck(-28, 0, 6), to: opponent.neck(-15, 5, 6), bend: -0.4 },
   ],
   compression: 3,
 });
 
 const pullToChest = derivePose(turnWrists, {
-  camera: { yaw: -64, pitch: 14 },
+  camera: { yaw: -36, pitch: 12 },
   compression: 3,
   performer: {
     position: [8, 19, 0],
     pelvis: { up: [-1, -0.35, 0], front: UP },
     chest: { up: [-1, 0, 0], front: UP },
     head: { pitch: 20 },
-    leftArm: { jointTarget: [-16, 26, -18], effectorTarget: opponent.neck(-8, 1, 0) },
-    rightArm: { jointTarget: [-8, 26, 20], effectorTarget: opponent.neck(8, 0, 0) },
+    leftArm: { jointTarget: [-12, 26, -18], effectorTarget: opponent.neck(-9, 0, 0) },
+    rightArm: { jointTarget: [-8, 26, 20], effectorTarget: opponent.neck(10, -2, 1) },
   },
   opponent: {
     position: [30, 33, 0],

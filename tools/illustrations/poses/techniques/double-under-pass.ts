@@ -56,14 +56,14 @@ const liftHips = derivePose(scoopLegs, {
 });
 
 const stack = derivePose(liftHips, {
-  camera: { yaw: -20, pitch: 16 },
+  camera: { yaw: -30, pitch: 12 },
   performer: {
     position: [26, 66, 14],
     pelvis: { up: [-1, 0.15, 0], front: DOWN },
     chest: { up: [-1, 0, -0.1], front: DOWN },
     head: { pitch: -30 },
-    leftArm: { jointTarget: [-32, 38, 28], effectorTarget: FAR_COLLAR_GRIP },
-    rightArm: { jointTarget: [4, 52, -24], effectorTarget: opponent.pelvis(-2, 10, -13) },
+    leftArm: { jointTarget: [-38, 40, 28], effectorTarget: FAR_COLLAR_GRIP },
+    rightArm: { jointTarget: [10, 44, -12], effectorTarget: opponent.pelvis(11, 10, -12) },
     leftLeg: { jointTarget: [24, 30, 34], effectorTarget: [62, 17, 42], foot: 'toes' },
     rightLeg: { jointTarget: [50, 34, -4], effectorTarget: [90, 17, -4], foot: 'toes' },
   },
@@ -72,8 +72,8 @@ const stack = derivePose(liftHips, {
     pelvis: { up: [-0.35, -1, 0], front: [-1, 0.35, 0] },
     chest: { up: [-1, -0.55, 0], front: UP },
     head: { pitch: 26 },
-    leftLeg: { jointTarget: [-48, 58, -20], effectorTarget: [-70, 88, -26] },
-    rightLeg: { jointTarget: [-48, 58, 12], effectorTarget: [-72, 88, 16] },
+    leftLeg: { jointTarget: [-48, 56, -20], effectorTarget: [-86, 72, -26] },
+    rightLeg: { jointTarget: [-46, 62, 10], effectorTarget: [-70, 94, 12] },
   },
   arrows: [{ from: [40, 94, 10], to: [-10, 102, 10], bend: -0.15 }],
   highlights: [{ target: FAR_COLLAR_GRIP, radius: 9 }],

@@ -55,22 +55,31 @@ const wrapNeck = derivePose(sitUp, {
 });
 
 const joinHands = derivePose(wrapNeck, {
-  camera: { yaw: 176, pitch: 2, closeUp: { target: opponent.neck(0, 0, -6), radius: 42 } },
+  camera: { yaw: 176, pitch: 6, closeUp: { target: opponent.neck(0, 8, -6), radius: 46 } },
   performer: {
     leftArm: {
-      jointTarget: [-20, 24, -24],
+      jointTarget: [-12, 22, -20],
       effectorTarget: performer.rightForearm(0.9, [1, -4, -3]),
     },
     rightArm: {
-      jointTarget: opponent.neck(-13, 2, 6),
-      effectorTarget: opponent.neck(11, 2, 10),
+      jointTarget: opponent.neck(-12, 2, 8),
+      effectorTarget: opponent.neck(11, 0, 12),
       isLocked: true,
     },
     leftLeg: { jointTarget: [24, 18, -36], effectorTarget: [60, 7, -36] },
+    position: [-16, 12, 0],
+    pelvis: { up: [-0.6, 1, -0.1], front: [1, 0.3, 0] },
+    chest: { up: [0.12, 1, -0.05], front: [1, 0, -0.1] },
   },
   opponent: {
     leftArm: { jointTarget: [28, 30, 44], effectorTarget: [34, 3, 54], hand: 'flat' },
-    rightArm: { jointTarget: [28, 40, -26], effectorTarget: performer.leftThigh(1, [0, 7, 0]) },
+    rightArm: { jointTarget: [38, 52, -20], effectorTarget: opponent.rightThigh(0.2, [0, 2, -10]) },
+    position: [56, 42, 12],
+    pelvis: { up: [-1, 0.5, 0], front: DOWN },
+    chest: { up: [-1, 0.05, -0.05], front: DOWN },
+    head: { pitch: 10, yaw: 30 },
+    leftLeg: { jointTarget: [24, 7, 24], effectorTarget: [63, 6, 16], foot: 'point' },
+    rightLeg: { jointTarget: [24, 7, -6], effectorTarget: [63, 6, -6], foot: 'point' },
   },
   highlights: [{ target: performer.rightForearm(0.9), radius: 11 }],
 });

@@ -52,7 +52,7 @@ const reachAcross = derivePose(riseToElbow, {
 });
 
 const bumpHips = derivePose(reachAcross, {
-  camera: { yaw: -8, pitch: 22 },
+  camera: { yaw: 18, pitch: 12 },
   performer: {
     position: [22, 44, 0],
     pelvis: { up: [-0.6, 0.6, 0.5], front: [0.7, 0.1, 0.7] },
@@ -72,12 +72,12 @@ const bumpHips = derivePose(reachAcross, {
     position: [44, 24, 6],
     pelvis: { up: [0.4, 0.9, 0.4], front: [-1, 0.4, 0] },
     chest: { up: [0.65, 0.6, 0.6], front: [-0.8, 0.6, 0.1] },
-    head: { pitch: 20 },
+    head: { pitch: 20, yaw: -30 },
     leftArm: { jointTarget: [46, 28, 48], effectorTarget: [22, 32, 36] },
-    rightArm: { jointTarget: [70, 66, -22], effectorTarget: [52, 78, -38], hand: 'open' },
+    rightArm: { jointTarget: [84, 76, -8], effectorTarget: [76, 100, -12], hand: 'open' },
     rightLeg: { jointTarget: [8, 18, -18], effectorTarget: [44, 6, -12], foot: 'point' },
   },
-  arrows: [{ from: [96, 70, 36], to: [108, 28, 52], bend: 0.3 }],
+  arrows: [{ from: [100, 50, 50], to: [104, 12, 62], bend: 0.3 }],
 });
 
 const landInMount = derivePose(

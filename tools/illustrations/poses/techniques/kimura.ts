@@ -69,17 +69,21 @@ const lockFigureFour = derivePose(reachOverArm, {
 });
 
 const rotateShoulder = derivePose(lockFigureFour, {
-  camera: { yaw: -70, pitch: 32 },
+  camera: { yaw: -20, pitch: 22 },
   compression: 3,
   performer: {
     position: [20, 17, 16],
     pelvis: { up: [-0.8, -0.05, 0.6], front: [-0.3, 0.8, -0.4] },
     chest: { up: [-0.8, 0.1, 0.6], front: [-0.2, 0.9, -0.35] },
     head: { pitch: 25 },
-    leftArm: { jointTarget: [-15, 43, 16], effectorTarget: [15, 45, 30], isLocked: true },
+    leftArm: {
+      jointTarget: [-15, 43, 16],
+      effectorTarget: performer.rightForearm(0.8, [-2, 3, -3]),
+      isLocked: true,
+    },
     rightArm: { jointTarget: [22, 28, 52], effectorTarget: opponent.leftForearm(0.8, [3, -2, 4]) },
     leftLeg: { jointTarget: [32, 22, -26], effectorTarget: [50, 52, -24] },
-    rightLeg: { jointTarget: [38, 58, 12], effectorTarget: opponent.waist(14, 0, -16) },
+    rightLeg: { jointTarget: [46, 56, 16], effectorTarget: opponent.pelvis(14, 6, -16) },
   },
   opponent: {
     position: [44, 38, -8],
@@ -87,8 +91,8 @@ const rotateShoulder = derivePose(lockFigureFour, {
     chest: { up: [-1, -0.45, 0], front: DOWN },
     head: { pitch: -20, yaw: 40 },
     leftArm: {
-      jointTarget: [-4, 36, 34],
-      effectorTarget: [13, 61, 31],
+      jointTarget: [-6, 38, 36],
+      effectorTarget: [8, 65, 30],
       hand: 'open',
       palmDirection: [-0.6, 0.4, -0.6],
       isLocked: true,
@@ -97,8 +101,9 @@ const rotateShoulder = derivePose(lockFigureFour, {
     leftLeg: { jointTarget: [42, 7, 18], effectorTarget: [80, 6, 8], foot: 'point' },
     rightLeg: { jointTarget: [34, 7, -34], effectorTarget: [74, 6, -24], foot: 'point' },
   },
-  arrows: [{ from: [8, 72, 24], to: [-14, 54, -6], bend: -0.3 }],
+  arrows: [{ from: [0, 76, 24], to: [-22, 56, -2], bend: -0.3 }],
   visibleLimbs: [{ role: 'opponent', limb: 'leftArm' }],
+  highlights: [{ target: performer.rightForearm(0.9), radius: 11 }],
 });
 
 export const steps: Pose[] = [gripWrist, reachOverArm, lockFigureFour, rotateShoulder];

@@ -95,7 +95,7 @@ const swingLegThrough = derivePose(stepOutside, {
 
 const reapLeg = derivePose(swingLegThrough, {
   compression: 2,
-  camera: { yaw: 188, pitch: 12 },
+  camera: { yaw: -6, pitch: 12 },
   performer: {
     position: [18, 86, -36],
     pelvis: { up: [1, 0.7, 0], front: [0.5, -1, 0.1] },
@@ -106,19 +106,20 @@ const reapLeg = derivePose(swingLegThrough, {
       effectorTarget: opponent.rightForearm(0.05, [2, 0, -6]),
     },
     rightArm: { jointTarget: [46, 96, 2], effectorTarget: opponent.chest(-9, 3, 12) },
-    rightLeg: { jointTarget: [-6, 55, -16], effectorTarget: [-44, 46, -6], foot: 'point' },
+    rightLeg: { jointTarget: [-6, 55, -12], effectorTarget: [-44, 44, 0], foot: 'point' },
   },
   opponent: {
     position: [36, 66, -4],
     pelvis: { up: [1, 0.4, -0.15], front: UP },
     chest: { up: [1, 0.45, -0.2], front: [-0.2, 1, -0.4] },
     head: { pitch: 22, yaw: 20 },
-    leftArm: { jointTarget: [74, 70, 34], effectorTarget: [60, 48, 50], hand: 'open' },
+    leftArm: { jointTarget: [84, 70, 30], effectorTarget: [100, 48, 44], hand: 'open' },
     rightArm: { jointTarget: [66, 70, -50], effectorTarget: performer.chest(-15, -8, 6) },
-    leftLeg: { jointTarget: [4, 42, 18], effectorTarget: [6, 10, 24] },
+    leftLeg: { jointTarget: [8, 38, 16], effectorTarget: [-12, 8, 22] },
     rightLeg: { jointTarget: [-6, 68, -12], effectorTarget: [-46, 62, -14] },
   },
-  arrows: [{ from: [4, 6, -44], to: [-60, 24, -34], bend: -0.25 }],
+  arrows: [{ from: [-24, 8, 0], to: [-70, 26, 0], bend: 0.25 }],
+  highlights: [{ target: performer.rightThigh(0.9, [0, 7, 0]), radius: 14 }],
 });
 
 const kneeOnBelly = derivePose(rotatePose(KNEE_ON_BELLY, { degrees: 180 }), {

@@ -73,6 +73,7 @@ const swingLeg = derivePose(pivotUnderLeg, {
     { from: [24, 92, 10], to: [0, 92, -30], bend: -0.3 },
     { from: [-44, 50, -84], to: [-44, 20, -84], bend: -0.2 },
   ],
+  camera: { yaw: -64, pitch: 22 },
 });
 
 const rollToMount = derivePose(MOUNT, {

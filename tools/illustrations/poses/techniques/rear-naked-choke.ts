@@ -67,24 +67,33 @@ const gripBiceps = derivePose(REAR_NAKED_CHOKE, {
 });
 
 const lockArms = derivePose(REAR_NAKED_CHOKE, {
-  camera: { yaw: 58, pitch: 22, closeUp: { target: opponent.neck(-4, 4, -4), radius: 42 } },
+  camera: { yaw: 76, pitch: 14, closeUp: { target: opponent.neck(-4, 8, -8), radius: 42 } },
   performer: {
-    chest: { up: [0, 1, -0.15], front: [0, 0, 1] },
-    head: { pitch: 0, roll: 18, yaw: -10 },
-    rightArm: CHOKING_ARM,
+    chest: { up: [-0.15, 1, -0.25], front: [0, 0, 1] },
+    head: { pitch: -12, roll: 20, yaw: -20 },
+    rightArm: {
+      jointTarget: opponent.neck(3, -4, 13),
+      effectorTarget: performer.leftUpperArm(0.65, [-2, 5, -2]),
+      isLocked: true,
+    },
     leftArm: {
       jointTarget: opponent.neck(-25, 6, 6),
-      effectorTarget: opponent.head(-4, 10, -9),
+      effectorTarget: opponent.head(-7, 3, -9),
       hand: 'open',
       isLocked: true,
     },
+    position: [0, 19, -14],
+    pelvis: { up: [0, 1, -0.2], front: [0, 0, 1] },
   },
   opponent: {
-    head: { pitch: -12, roll: 8 },
+    head: { pitch: 8 },
     rightArm: { jointTarget: [-18, 24, 8], effectorTarget: performer.rightShin(0.3, [-3, 6, 3]) },
     leftArm: { jointTarget: [26, 30, 14], effectorTarget: performer.leftShin(0.3, [3, 6, 3]) },
+    position: [0, 11, 28],
+    pelvis: { up: [0, 1, -1.5], front: [0, 1, 1] },
+    chest: { up: [0, 1, -0.3], front: [0, 0, 1] },
   },
-  highlights: [{ target: performer.leftForearm(1), radius: 8 }],
+  highlights: [{ target: performer.leftForearm(1.05), radius: 10 }],
 });
 
 const squeeze = derivePose(REAR_NAKED_CHOKE, {

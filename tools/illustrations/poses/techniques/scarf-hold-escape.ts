@@ -3,7 +3,7 @@ import { SIDE_CONTROL } from '../positions/side-control';
 import { SUPINE } from '../postures';
 
 const lockWaist: Pose = {
-  camera: { yaw: -50, pitch: 22 },
+  camera: { yaw: -56, pitch: 22 },
   compression: 2.5,
   performer: {
     ...SUPINE,
@@ -27,7 +27,7 @@ const lockWaist: Pose = {
     pelvis: { up: [-0.3, 0.75, -0.65], front: [-0.8, 0.2, 0.55] },
     chest: { up: [-0.45, 0.65, -0.6], front: [-0.85, -0.3, 0.35] },
     head: { pitch: 10 },
-    leftArm: { jointTarget: [-62, 46, 34], effectorTarget: [-64, 28, 52] },
+    leftArm: { jointTarget: [-30, 68, 44], effectorTarget: [-34, 44, 66], hand: 'open' },
     rightArm: { jointTarget: [-58, 10, -16], effectorTarget: [-64, 5, 14] },
     leftLeg: { jointTarget: [-34, 30, 74], effectorTarget: [0, 7, 88] },
     rightLeg: { jointTarget: [-64, 7, 42], effectorTarget: [-88, 7, 72] },

@@ -11,7 +11,7 @@ import { CLOSED_GUARD } from '../positions/closed-guard';
 import { SIDE_CONTROL } from '../positions/side-control';
 
 const setFrames = derivePose(swapRoles(SIDE_CONTROL), {
-  camera: { yaw: -122, pitch: 14 },
+  camera: { yaw: -110, pitch: 12, closeUp: { target: [-36, 26, 16], radius: 56 } },
   compression: 2,
   performer: {
     head: { pitch: 12 },
@@ -23,7 +23,7 @@ const setFrames = derivePose(swapRoles(SIDE_CONTROL), {
     },
     rightArm: {
       jointTarget: [-22, 7, 32],
-      effectorTarget: opponent.pelvis(-12, 6, 11),
+      effectorTarget: opponent.pelvis(-18, 6, 5),
       hand: 'flat',
     },
     leftLeg: { jointTarget: [24, 45, -16], effectorTarget: [42, 7, -18], foot: 'flat' },
@@ -37,11 +37,14 @@ const setFrames = derivePose(swapRoles(SIDE_CONTROL), {
     leftArm: { jointTarget: [-70, 26, 24], effectorTarget: [-86, 3, 14], hand: 'flat' },
     rightArm: { jointTarget: [-8, 30, -16], effectorTarget: [-12, 3, -28], hand: 'flat' },
   },
-  highlights: [{ target: performer.leftForearm(0.6, [0, -2, 0]), radius: 12 }],
+  highlights: [
+    { target: performer.leftForearm(0.7, [0, -2, 0]), radius: 10 },
+    { target: performer.rightForearm(1), radius: 10 },
+  ],
 });
 
 const bridge = derivePose(setFrames, {
-  camera: { yaw: -150, pitch: 16 },
+  camera: { yaw: -128, pitch: 14 },
   performer: {
     position: [-2, 34, 0],
     pelvis: { up: [-1, -0.55, 0], front: [-0.4, 1, 0.35] },
@@ -54,7 +57,7 @@ const bridge = derivePose(setFrames, {
     position: [-30, 38, 54],
     pelvis: { up: [-0.1, 0.6, -1], front: DOWN },
     chest: { up: [-0.2, 0.35, -1], front: DOWN },
-    rightArm: { jointTarget: [-6, 56, 4], effectorTarget: [-8, 42, -18], hand: 'open' },
+    rightArm: { jointTarget: [-2, 56, 14], effectorTarget: [10, 34, 30], hand: 'open' },
     leftArm: { jointTarget: [-68, 34, 26], effectorTarget: [-74, 3, 26], hand: 'flat' },
     rightLeg: { jointTarget: [-6, 7, 40], effectorTarget: [-10, 7, 80], foot: 'point' },
   },
@@ -62,15 +65,15 @@ const bridge = derivePose(setFrames, {
 });
 
 const escapeHips = derivePose(bridge, {
-  camera: { yaw: -176, pitch: 34 },
+  camera: { yaw: -124, pitch: 46 },
   performer: {
     position: [-8, 17, -34],
     pelvis: { up: [-1, 0, 0.6], front: [0.5, 0.35, 1] },
     chest: { up: [-1, 0.05, 0.9], front: [0.7, 0.6, 0.8] },
     head: { pitch: 15 },
     rightArm: {
-      jointTarget: [-28, 8, 26],
-      effectorTarget: opponent.pelvis(4, 6, 13),
+      jointTarget: [-32, 8, 26],
+      effectorTarget: opponent.pelvis(-16, 8, 9),
       hand: 'flat',
     },
     leftLeg: { jointTarget: [24, 42, -18], effectorTarget: [46, 7, -22], foot: 'flat' },

@@ -84,13 +84,13 @@ const stepAround = derivePose(steerLegs, {
 });
 
 const dropShoulder = derivePose(stepAround, {
-  camera: { yaw: -150, pitch: 24 },
+  camera: { yaw: -148, pitch: 24 },
   performer: {
-    position: [-24, 54, 42],
-    pelvis: { up: [0.35, -0.15, -1], front: DOWN },
-    chest: { up: [0.5, -0.3, -1], front: [0.3, -1, 0.3] },
+    position: [-26, 48, 44],
+    pelvis: { up: [0.3, -0.2, -1], front: DOWN },
+    chest: { up: [0.45, -0.3, -1], front: [0.6, -1, 0.3] },
     head: { pitch: -45 },
-    leftArm: { jointTarget: [-2, 36, -18], effectorTarget: RIGHT_KNEE_GRIP },
+    leftArm: { jointTarget: [-2, 28, -22], effectorTarget: RIGHT_KNEE_GRIP },
     rightArm: { jointTarget: [34, 48, 8], effectorTarget: LEFT_KNEE_GRIP },
     leftLeg: { jointTarget: [-48, 24, 56], effectorTarget: [-62, 17, 94], foot: 'toes' },
     rightLeg: { jointTarget: [-4, 18, 38], effectorTarget: [-6, 17, 80], foot: 'toes' },
@@ -102,9 +102,12 @@ const dropShoulder = derivePose(stepAround, {
     head: { pitch: 12 },
     leftArm: { jointTarget: [-36, 6, -42], effectorTarget: [-16, 4, -62], hand: 'open' },
     rightArm: { jointTarget: [-44, 6, 44], effectorTarget: [-68, 4, 58], hand: 'open' },
-    rightLeg: { jointTarget: [34, 32, -14], effectorTarget: [66, 10, -4] },
+    rightLeg: { jointTarget: [26, 38, -16], effectorTarget: [54, 10, 2] },
+    leftLeg: { jointTarget: [24, 24, -40], effectorTarget: [56, 7, -24] },
   },
-  arrows: [{ from: [-10, 100, 0], to: [-10, 68, 0] }],
+  arrows: [{ from: [-14, 92, -6], to: [-14, 64, -6] }],
+  compression: 2.5,
+  highlights: [{ target: performer.leftUpperArm(0, [0, -5, 0]), radius: 11 }],
 });
 
 const settle = derivePose(SIDE_CONTROL, {

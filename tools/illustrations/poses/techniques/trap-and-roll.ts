@@ -72,7 +72,7 @@ const bridge = derivePose(trapFoot, {
 });
 
 const rollOver = derivePose(bridge, {
-  camera: { yaw: -66, pitch: 24 },
+  camera: { yaw: -42, pitch: 18 },
   performer: {
     position: [6, 38, 10],
     pelvis: { up: [-1, 0.05, 0], front: [0, -0.7, 1] },
@@ -92,11 +92,11 @@ const rollOver = derivePose(bridge, {
     chest: { up: [-1, 0, 0.3], front: [0, 0.9, -0.6] },
     head: { pitch: 20 },
     leftArm: { jointTarget: [-34, 8, 12], effectorTarget: performer.chest(-2, 0, 13) },
-    rightArm: { jointTarget: [-46, 16, 84], effectorTarget: [-74, 14, 92], hand: 'open' },
+    rightArm: { jointTarget: [-28, 6, 76], effectorTarget: [-4, 4, 88], hand: 'open' },
     leftLeg: { jointTarget: [-2, 8, -10], effectorTarget: [30, 8, -30] },
-    rightLeg: { jointTarget: [-2, 64, 32], effectorTarget: [14, 62, -4] },
+    rightLeg: { jointTarget: [4, 64, 36], effectorTarget: [18, 64, -2] },
   },
-  arrows: [{ from: [-4, 74, 44], to: [-20, 40, 88], bend: 0.3 }],
+  arrows: [{ from: [-62, 60, -20], to: [-46, 72, 34], bend: 0.3 }],
 });
 
 const postureInGuard = derivePose(swapRoles(CLOSED_GUARD), {

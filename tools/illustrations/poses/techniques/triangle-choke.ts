@@ -58,15 +58,17 @@ const shootHips = derivePose(TRIANGLE_CHOKE, {
 });
 
 const cutAngle = derivePose(TRIANGLE_CHOKE, {
-  camera: { yaw: -52, pitch: 32 },
+  camera: { yaw: -132, pitch: 24 },
   performer: {
     pelvis: { up: [-1, -0.5, 0.25], front: [-0.5, 1, 0] },
     chest: { up: [-1, 0.15, 0.35], front: UP },
     leftArm: { jointTarget: [-18, 48, -16], effectorTarget: performer.rightShin(0.7, [-4, 3, 0]) },
     leftLeg: {
-      jointTarget: [18, 46, -48],
-      effectorTarget: opponent.pelvis(20, 8, 8),
+      jointTarget: [12, 44, -48],
+      effectorTarget: opponent.pelvis(18, 16, 12),
       foot: 'hook',
+      toeDirection: [0.3, 0.7, -0.7],
+      isLocked: true,
     },
     rightLeg: {
       jointTarget: [8, 65, 18],
@@ -76,8 +78,11 @@ const cutAngle = derivePose(TRIANGLE_CHOKE, {
     },
     rightArm: { jointTarget: [-12, 10, 34], effectorTarget: opponent.rightForearm(0.9, [0, 0, 5]) },
   },
-  highlights: [{ target: performer.rightShin(0.7, [-4, 3, 0]), radius: 9 }],
-  arrows: [{ from: [-66, 14, -18], to: [-70, 10, 16], bend: -0.25 }],
+  highlights: [
+    { target: performer.rightShin(0.7, [-4, 3, 0]), radius: 9 },
+    { target: performer.leftShin(1.1), radius: 11 },
+  ],
+  arrows: [{ from: [-66, 8, -22], to: [-76, 8, 18], bend: -0.25 }],
 });
 
 const lockLegs = derivePose(TRIANGLE_CHOKE, {
