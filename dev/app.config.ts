@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
   android: { package: rootConfig.android?.package },
   web: { ...rootConfig.web, favicon: '../assets/favicon.png' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }]],
+  plugins: [['expo-router', { sitemap: false }]],
 };
 
 export default config;
