@@ -14,3 +14,12 @@ export function getMonthEnd(date: LocalDate): LocalDate {
 export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
   return toLocalDate(addMonths(parseLocalDate(date), monthCount));
 }
+
+/** Returns the first of each month from that of `startDate` to that of `endDate`. */
+export function listMonthStarts(startDate: LocalDate, endDate: LocalDate): LocalDate[] {
+  const monthStarts: LocalDate[] = [];
+  for (let date = getMonthStart(startDate); date <= endDate; date = addLocalMonths(date, 1)) {
+    monthStarts.push(date);
+  }
+  return monthStarts;
+}

@@ -1,10 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
-import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
-import { startOfMonth } from 'date-fns/startOfMonth';
-
 import { type Belt, BELTS } from './belt';
 import { createRange, groupItems } from './collections';
 import { type LocalDate, parseLocalDate, toLocalDate } from './local-date';
+import { addLocalMonths, getMonthStart, listMonthStarts } from './local-month';
 import { sumTapRecords, type TrendRange } from './partner-trend';
 import { sumTraining } from './rank-history';
 import type { TapRecord } from './records/round';
@@ -56,17 +53,25 @@ export type TrainingStatistics = {
 export function getPeriodStart(period: TrendRange, today: LocalDate): LocalDate | null {
   return period === 'All'
     ? null
-    : toLocalDate(addMonths(startOfMonth(parseLocalDate(today)), 1 - PERIOD_MONTH_COUNTS[period]));
+    : addLocalMonths(getMonthStart(today), 1 - PERIOD_MONTH_COUNTS[period]);
 }
 
 export function createTimeline(startDate: LocalDate, endDate: LocalDate): Timeline {
-  const months = eachMonthOfInterval({
-    start: parseLocalDate(startDate),
-    end: parseLocalDate(endDate),
-  });
-  const bucketUnit = months.length > MAX_MONTH_BUCKET_COUNT ? 'year' : 'month';
-  const keys = months.map((month) => toLocalDate(month).slice(0, BUCKET_KEY_LENGTHS[bucketUnit]));
-  return { bucketUnit, bucketKeys: [...new Set(keys)] };
+  if (addLocalMonths(getMonthStart(startDate), MAX_MONTH_BUCKET_COUNT) > endDate) {
+    const monthStarts = listMonthStarts(startDate, endDate);
+    return {
+      bucketUnit: 'month',
+      bucketKeys: monthStarts.map((date) => date.slice(0, BUCKET_KEY_LENGTHS.month)),
+    };
+  }
+  const years = createRange(
+    parseLocalDate(startDate).getFullYear(),
+    parseLocalDate(endDate).getFullYear(),
+  );
+  return {
+    bucketUnit: 'year',
+    bucketKeys: years.map((year) => String(year).padStart(BUCKET_KEY_LENGTHS.year, '0')),
+  };
 }
 
 export function getTapsPerRound(tapCount: number, roundCount: number): number {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql, sum } from 'drizzle-orm';
 
 import type { Note } from '@/domain/records/note';
 import { normalizeSearchText } from '@/domain/search';
@@ -64,16 +64,30 @@ export async function getNotePage(
   return { items, nextCursor: items[PAGE_SIZE - 1] ?? null };
 }
 
+export async function countNotes({ orm }: Reader, profileId: string): Promise<number> {
+  const [row] = await orm
+    .select({ count: count() })
+    .from(notes)
+    .where(eq(notes.profileId, profileId));
+  return row?.count ?? 0;
+}
+
 /** Returns the tags of the profile's notes, most used first. */
 export async function listNoteTags({ orm }: Reader, profileId: string): Promise<string[]> {
   const tag = sql<string>`tag.value`;
+  // Many notes have the same tag list, so each distinct list is parsed once.
+  const tagLists = orm
+    .select({ tags: notes.tags, noteCount: count().as('noteCount') })
+    .from(notes)
+    .where(eq(notes.profileId, profileId))
+    .groupBy(notes.tags)
+    .as('tagLists');
   const rows = await orm
     .select({ tag })
-    .from(notes)
-    .crossJoin(sql`json_each(${notes.tags}) as tag`)
-    .where(eq(notes.profileId, profileId))
+    .from(tagLists)
+    .crossJoin(sql`json_each(${tagLists.tags}) as tag`)
     .groupBy(tag)
-    .orderBy(desc(count()), tag);
+    .orderBy(desc(sum(tagLists.noteCount)), tag);
   return rows.map((row) => row.tag);
 }
 

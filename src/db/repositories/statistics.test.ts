@@ -94,6 +94,21 @@ it('groups rounds by the partner’s belt, in rank order', async () => {
   ]);
 });
 
+it('totals rounds in their own month, up to today', async () => {
+  for (const date of ['2026-10-31', '2026-11-30', '2027-01-10', '2027-01-11']) {
+    await addSession(database, profileId, { date, pendingRounds: [createRound('blue', 1, 0)] });
+  }
+  expect((await readStatistics()).buckets.map(({ roundCount }) => roundCount)).toEqual([1, 0, 1]);
+});
+
+it('totals rounds in their own year', async () => {
+  for (const date of ['2024-12-31', '2025-01-01', '2025-12-31']) {
+    await addSession(database, profileId, { date, pendingRounds: [createRound('blue', 1, 0)] });
+  }
+  const { buckets } = await readStatistics({ period: 'All' });
+  expect(buckets.map(({ roundCount }) => roundCount)).toEqual([1, 2, 0, 0]);
+});
+
 it('leaves out the rounds of a deleted session', async () => {
   const id = await addSession(database, profileId, { pendingRounds: [createRound('blue', 1, 0)] });
   await database.write((transaction) => deleteRecords(transaction, 'sessions', [id]));

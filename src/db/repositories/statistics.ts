@@ -1,4 +1,4 @@
-import { and, count, eq, gte, lte, min, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/local-date';
 import type { TrendRange } from '@/domain/partner-trend';
@@ -8,10 +8,14 @@ import {
   calculateStatistics,
   createTimeline,
   getPeriodStart,
+  type RoundTotal,
+  type SessionTotal,
+  type Timeline,
   type TrainingStatistics,
 } from '@/domain/statistics';
 
 import type { Reader } from '../database';
+import { getFirstSessionDate } from './progress';
 import { rounds, sessions, techniqueTags } from '../schema/records';
 
 const RANKED_TECHNIQUE_COUNT = 5;
@@ -33,13 +37,14 @@ export type Statistics = TrainingStatistics & {
 };
 
 function buildSessionCondition(
-  { profileId, today, kind }: StatisticsFilter,
-  startDate: LocalDate | null,
+  { profileId, kind }: StatisticsFilter,
+  startDate: LocalDate | SQL | null,
+  endDate: LocalDate | SQL,
 ): SQL | undefined {
   return and(
     eq(sessions.profileId, profileId),
     startDate ? gte(sessions.date, startDate) : undefined,
-    lte(sessions.date, today),
+    lte(sessions.date, endDate),
     kind ? eq(sessions.kind, kind) : undefined,
   );
 }
@@ -60,7 +65,7 @@ function listDrillTotals(
     .crossJoin(techniqueTags)
     .where(
       and(
-        buildSessionCondition(filter, null),
+        buildSessionCondition(filter, null, filter.today),
         eq(techniqueTags.sessionId, sessions.id),
         eq(techniqueTags.role, 'drilled'),
       ),
@@ -69,27 +74,15 @@ function listDrillTotals(
     .orderBy(lastDate, techniqueTags.techniqueKey);
 }
 
-async function getFirstSessionDate(
+function listSessionTotals(
   { orm }: Reader,
   filter: StatisticsFilter,
-): Promise<LocalDate | null> {
-  const [row] = await orm
-    .select({ date: min(sessions.date) })
-    .from(sessions)
-    .where(buildSessionCondition(filter, null));
-  return row?.date ?? null;
-}
-
-export async function getStatistics(reader: Reader, filter: StatisticsFilter): Promise<Statistics> {
-  const { period, today } = filter;
-  const startDate =
-    getPeriodStart(period, today) ?? (await getFirstSessionDate(reader, filter)) ?? today;
-  const timeline = createTimeline(startDate, today);
-  const isInPeriod = buildSessionCondition(filter, startDate);
-  const keyLength = sql.raw(String(BUCKET_KEY_LENGTHS[timeline.bucketUnit]));
+  startDate: LocalDate,
+  { bucketUnit }: Timeline,
+): Promise<SessionTotal[]> {
+  const keyLength = sql.raw(String(BUCKET_KEY_LENGTHS[bucketUnit]));
   const bucketKey = sql<string>`substr(${sessions.date}, 1, ${keyLength})`;
-
-  const sessionTotals = await reader.orm
+  return orm
     .select({
       bucketKey,
       effort: sessions.effort,
@@ -97,20 +90,48 @@ export async function getStatistics(reader: Reader, filter: StatisticsFilter): P
       minutes: sql<number>`sum(${sessions.durationMin})`,
     })
     .from(sessions)
-    .where(isInPeriod)
+    .where(buildSessionCondition(filter, startDate, filter.today))
     .groupBy(bucketKey, sessions.effort);
-  const roundTotals = await reader.orm
+}
+
+/** Groups by belt in one subquery per bucket, which is faster than one sort of all the rounds. */
+async function listRoundTotals(
+  { orm }: Reader,
+  filter: StatisticsFilter,
+  { bucketKeys }: Timeline,
+): Promise<RoundTotal[]> {
+  const bucketKey = sql<string>`bucket.value`;
+  // Every date that starts with a bucket's key sorts between the key and the key followed by "-99".
+  const bucketEnd = sql`min(${bucketKey} || '-99', ${filter.today})`;
+  const beltTotals = orm
     .select({
-      bucketKey,
-      belt: rounds.partnerBelt,
-      roundCount: count(),
-      tapsGiven: sql<number>`sum(${rounds.tapsGiven})`,
-      tapsReceived: sql<number>`sum(${rounds.tapsReceived})`,
+      total: sql`json_object(
+        'bucketKey', ${bucketKey},
+        'belt', ${rounds.partnerBelt},
+        'roundCount', count(*),
+        'tapsGiven', sum(${rounds.tapsGiven}),
+        'tapsReceived', sum(${rounds.tapsReceived})
+      )`.as('total'),
     })
     .from(sessions)
     .crossJoin(rounds)
-    .where(and(isInPeriod, eq(rounds.sessionId, sessions.id)))
-    .groupBy(bucketKey, rounds.partnerBelt);
+    .where(
+      and(buildSessionCondition(filter, bucketKey, bucketEnd), eq(rounds.sessionId, sessions.id)),
+    )
+    .groupBy(rounds.partnerBelt);
+  const rows = await orm
+    .select({ json: sql<string>`(select json_group_array(json(total)) from ${beltTotals})` })
+    .from(sql`json_each(${JSON.stringify(bucketKeys)}) as bucket`);
+  return rows.flatMap(({ json }) => JSON.parse(json) as RoundTotal[]);
+}
+
+export async function getStatistics(reader: Reader, filter: StatisticsFilter): Promise<Statistics> {
+  const { profileId, period, today } = filter;
+  const startDate =
+    getPeriodStart(period, today) ?? (await getFirstSessionDate(reader, profileId)) ?? today;
+  const timeline = createTimeline(startDate, today);
+  const sessionTotals = await listSessionTotals(reader, filter, startDate, timeline);
+  const roundTotals = await listRoundTotals(reader, filter, timeline);
   const drillTotals = await listDrillTotals(reader, filter, startDate);
 
   return {
