@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/domain/format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { colors, radii, sizes, spacing } from '@/theme';
 import { chartSizes } from '@/theme/progress';
 
@@ -14,17 +15,17 @@ export type RankedBar = { key: string; label: string; value: number; onPress?: (
 type RankedBarListProps = {
   /** Drawn in this order. The bars with the highest value are highlighted. */
   bars: readonly RankedBar[];
-  formatValue?: (value: number) => string;
 };
 
 /** A card with one row per item: its label, a bar in proportion to the highest, and its value. */
-export function RankedBarList({ bars, formatValue = formatNumber }: RankedBarListProps): ReactNode {
+export function RankedBarList({ bars }: RankedBarListProps): ReactNode {
+  const isLargeText = useLargeText();
   const maxValue = Math.max(...bars.map(({ value }) => value));
 
   function renderBar({ key, label, value, onPress }: RankedBar): ReactNode {
     const content = (
       <>
-        <AppText variant="control" style={styles.label}>
+        <AppText variant="control" style={isLargeText ? styles.fullWidthLabel : styles.label}>
           {label}
         </AppText>
         <View style={styles.track}>
@@ -39,11 +40,14 @@ export function RankedBarList({ bars, formatValue = formatNumber }: RankedBarLis
           )}
         </View>
         <AppText variant="row" style={styles.value}>
-          {formatValue(value)}
+          {formatNumber(value)}
         </AppText>
       </>
     );
-    const rowProps = { 'aria-label': `${label}: ${formatValue(value)}`, style: styles.row };
+    const rowProps = {
+      'aria-label': `${label}: ${formatNumber(value)}`,
+      style: [styles.row, isLargeText && styles.wrappedRow],
+    };
     return onPress ? (
       <Touchable key={key} onPress={onPress} {...rowProps}>
         {content}
@@ -67,7 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  wrappedRow: { flexWrap: 'wrap', rowGap: 0 },
   label: { width: '46%' },
+  fullWidthLabel: { width: '100%' },
   track: { flex: 1 },
   bar: {
     minWidth: chartSizes.barHeight,

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
+import { SectionList } from '@/components/sheet/section-list';
 import { SearchField } from '@/components/sheet/text-field';
 import type { Graph } from '@/domain/game-plan/graph';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import type { GamePlanNode } from '@/domain/records/game-plan';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
-import { SectionList } from '@/screens/shared/section-list';
 import { spacing } from '@/theme';
 
 import { listStepOptions, type StepOption } from './step-options';

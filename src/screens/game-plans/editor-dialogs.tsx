@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { TextDialog } from '@/components/dialog/text-dialog';
 import { Button } from '@/components/sheet/button';
 import {
   addNode,
@@ -21,7 +22,6 @@ import {
 } from '@/domain/records/game-plan';
 import { useServices } from '@/hooks/app-context';
 import { useProAccess } from '@/hooks/use-pro-access';
-import { TextDialog } from '@/screens/shared/text-dialog';
 
 import { AddStepDialog } from './add-step-dialog';
 import { StepDialog } from './step-dialog';
@@ -107,7 +107,7 @@ export function EditorDialogs({
           draftKey={`gamePlanNode:${plan.id}:${dialog.nodeId}`}
           schema={nameSchema}
           initialText={findNode(plan, dialog.nodeId)?.label ?? ''}
-          save={(transaction, label) =>
+          save={(transaction, { text: label }) =>
             applyChange(transaction, (graph) => updateNode(graph, dialog.nodeId, { label }))
           }
           onClose={closeDialog}
@@ -122,7 +122,7 @@ export function EditorDialogs({
           draftKey={`gamePlanEdge:${plan.id}:${edge.from}:${edge.to}`}
           schema={edgeLabelSchema}
           initialText={edge.label ?? ''}
-          save={(transaction, label) =>
+          save={(transaction, { text: label }) =>
             applyChange(transaction, (graph) => setEdgeLabel(graph, edge, label))
           }
           onClose={closeDialog}

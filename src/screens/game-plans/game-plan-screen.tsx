@@ -116,7 +116,7 @@ function PlanSheet({ plan }: { plan: GamePlan }): ReactNode {
           label="Undo edit"
           icon={Undo}
           isDisabled={!editor.canUndo}
-          onPress={() => void editor.undo()}
+          onPress={() => void editor.undoEdit()}
         />
         {selectedNode ? (
           <IconButton label="Edit step" icon={Pencil} onPress={() => openStep(selectedNode.id)} />

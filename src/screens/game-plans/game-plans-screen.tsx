@@ -4,6 +4,7 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextDialog } from '@/components/dialog/text-dialog';
 import { ProGate, ReadOnlyNotice } from '@/components/pro-gate';
 import { Button } from '@/components/sheet/button';
 import { RowCard } from '@/components/sheet/card';
@@ -21,7 +22,6 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProAction } from '@/hooks/use-pro-access';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { useWrite } from '@/hooks/use-write';
-import { TextDialog } from '@/screens/shared/text-dialog';
 import { spacing } from '@/theme';
 
 import { StepRow } from './step-rows';
@@ -112,7 +112,7 @@ function GamePlansSheet({ profileId, plans }: GamePlansSheetProps): ReactNode {
           draftKey={`newGamePlan:${profileId}`}
           schema={titleSchema}
           initialText=""
-          save={(transaction, name) =>
+          save={(transaction, { text: name }) =>
             saveRecord(transaction, 'gamePlans', {
               id: newPlanId,
               profileId,

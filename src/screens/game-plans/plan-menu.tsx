@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { ActionMenu } from '@/components/dialog/action-menu';
+import { TextDialog } from '@/components/dialog/text-dialog';
 import { goBack } from '@/components/sheet/sheet';
 import { saveRecord } from '@/db/records';
 import { updateGamePlan } from '@/db/repositories/game-plans';
@@ -13,7 +14,6 @@ import type { GamePlan } from '@/domain/records/game-plan';
 import { useServices } from '@/hooks/app-context';
 import { useProAction } from '@/hooks/use-pro-access';
 import { useDeleteWithUndo, useWrite } from '@/hooks/use-write';
-import { TextDialog } from '@/screens/shared/text-dialog';
 
 export function PlanMenu({ plan }: { plan: GamePlan }): ReactNode {
   const { createId } = useServices();
@@ -60,7 +60,9 @@ export function PlanMenu({ plan }: { plan: GamePlan }): ReactNode {
           draftKey={`gamePlanName:${plan.id}`}
           schema={titleSchema}
           initialText={plan.name}
-          save={(transaction, name) => updateGamePlan(transaction, plan.id, () => ({ name }))}
+          save={(transaction, { text: name }) =>
+            updateGamePlan(transaction, plan.id, () => ({ name }))
+          }
           onClose={() => setIsRenaming(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import type { ListSection } from '@/components/sheet/section-list';
 import {
   createPositionContent,
   createTechniqueContent,
@@ -10,7 +11,6 @@ import { canConnect, type Graph, type NodeContent } from '@/domain/game-plan/gra
 import type { GamePlanNode } from '@/domain/records/game-plan';
 import { searchItems } from '@/domain/search';
 import { type Technique, TECHNIQUE_CATEGORY_LABELS } from '@/domain/technique';
-import type { ListSection } from '@/screens/shared/section-list';
 
 export type StepOption = {
   key: string;

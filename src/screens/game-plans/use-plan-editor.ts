@@ -15,7 +15,7 @@ export type PlanEditor = {
   editGraph: (change: GraphChange) => Promise<Graph | null>;
   /** Saves `change` in the transaction of a form. */
   applyChange: (transaction: Transaction, change: GraphChange) => Promise<Graph>;
-  undo: () => Promise<void>;
+  undoEdit: () => Promise<void>;
 };
 
 /** Saves each edit at once, and keeps the earlier graphs for as long as the plan is open. */
@@ -40,12 +40,12 @@ export function usePlanEditor(planId: string): PlanEditor {
     return isSaved ? editedGraph : null;
   }
 
-  async function undo(): Promise<void> {
+  async function undoEdit(): Promise<void> {
     const graph = undoStack.at(-1);
     if (graph && (await write((transaction) => updateGamePlan(transaction, planId, () => graph)))) {
       setUndoStack((stack) => stack.filter((entry) => entry !== graph));
     }
   }
 
-  return { canUndo: undoStack.length > 0, editGraph, applyChange, undo };
+  return { canUndo: undoStack.length > 0, editGraph, applyChange, undoEdit };
 }

@@ -52,12 +52,14 @@ function IssueForm({ issue, isNew }: { issue: Issue; isNew: boolean }): ReactNod
     draftKey: isNew ? `newIssue:${issue.profileId}` : `issue:${issue.id}`,
     schema: issueSchema,
     initialValues: issue,
+    followsInitialValues: !isNew,
     save: (transaction, values) => saveRecord(transaction, 'issues', values),
     onSaved: goBack,
   });
   const { text, status, techniqueKey } = isPro ? form.values : issue;
 
   function deleteIssue(): void {
+    form.discardDraft();
     goBack();
     void deleteWithUndo('issues', issue.id, 'Issue deleted');
   }

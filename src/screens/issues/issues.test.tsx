@@ -76,6 +76,17 @@ describe('a Pro user', () => {
     await press('Resolved 1');
     expect(await screen.findByLabelText('Resolved: Flat in half guard')).toBeChecked();
   });
+
+  it('keeps an issue resolved when an earlier draft of its text is saved', async () => {
+    await press(/^Flat in half guard/);
+    await typeText('What goes wrong', 'Flat in side control');
+    await press('Back');
+    await press('Resolved: Flat in half guard');
+    await press('Resolved 1');
+    await press(/^Flat in half guard/);
+    await press('Save');
+    expect(await screen.findByLabelText('Resolved: Flat in side control')).toBeChecked();
+  });
 });
 
 describe('a user whose subscription expired', () => {

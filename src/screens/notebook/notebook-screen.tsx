@@ -15,6 +15,7 @@ import { CardSlice, SheetList } from '@/components/sheet/sheet-list';
 import { SearchField } from '@/components/sheet/text-field';
 import { getTechniqueName } from '@/content/technique-catalog';
 import {
+  countNotes,
   getNotePage,
   listNoteTags,
   type NoteCursor,
@@ -49,14 +50,24 @@ export function NotebookScreen(): ReactNode {
     ['notes', filter],
     (reader, after) => getNotePage(reader, filter, after),
   );
-  const [hasSearched, setHasSearched] = useState(false);
-  const isNotebookEmpty = items?.length === 0 && !hasSearched && !tag && !techniqueKey;
+  const noteCount = useDatabaseQuery(['noteCount', profileId], (reader) =>
+    countNotes(reader, profileId),
+  );
+  const isLoaded = items !== undefined && noteCount !== undefined;
+  const isOnlyByTechnique = Boolean(techniqueKey) && !filter.searchQuery && !tag;
+  const isNotebookEmpty = noteCount === 0;
 
   function openNewNote(): void {
     router.navigate({
       pathname: `/notebook/${createId()}`,
       params: techniqueKey ? { techniqueKey } : {},
     });
+  }
+
+  function clearFilters(): void {
+    setSearchText('');
+    setSelectedTag(null);
+    router.setParams({ techniqueKey: undefined });
   }
 
   function renderNote({ item, index }: { item: NoteSummary; index: number }): ReactElement {
@@ -79,14 +90,7 @@ export function NotebookScreen(): ReactNode {
   const filters = (
     <View style={styles.filters}>
       <View style={styles.search}>
-        <SearchField
-          label="Search notes"
-          value={searchText}
-          onChangeText={(text) => {
-            setHasSearched(true);
-            setSearchText(text);
-          }}
-        />
+        <SearchField label="Search notes" value={searchText} onChangeText={setSearchText} />
       </View>
       <ScrollView
         horizontal
@@ -128,9 +132,15 @@ export function NotebookScreen(): ReactNode {
       <>
         {filters}
         {items?.length === 0 ? (
-          <EmptyState icon={Search} title="No note matches" />
+          <EmptyState
+            icon={Search}
+            title={isOnlyByTechnique ? 'No notes on this technique' : 'No note matches'}
+            action={{ label: 'Show all', onPress: clearFilters }}
+          />
         ) : (
           <SheetList
+            // Results start at the top, wherever the previous list was scrolled to.
+            key={JSON.stringify([tag, techniqueKey, filter.searchQuery === ''])}
             data={items}
             keyExtractor={({ id }) => id}
             renderItem={renderNote}
@@ -148,11 +158,11 @@ export function NotebookScreen(): ReactNode {
       subtitle={useProfileLabel(profileId)}
       isScrollable={false}
       footer={
-        items &&
+        isLoaded &&
         !isNotebookEmpty && <Button label="New note" icon={Plus} isWide onPress={openNewNote} />
       }
     >
-      {items && renderContent()}
+      {isLoaded && renderContent()}
     </Sheet>
   );
 }

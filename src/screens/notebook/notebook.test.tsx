@@ -45,6 +45,13 @@ it('filters by a tag', async () => {
   expect(screen.queryByText('Grips')).toBeNull();
 });
 
+it('shows all notes again after a search without a match', async () => {
+  await renderApp(testDatabase, { url: '/notebook?techniqueKey=kimura' });
+  await typeText('Search notes', 'worm guard');
+  await press('Show all');
+  expect(await screen.findByText('Frames')).toBeVisible();
+});
+
 it("reuses an existing tag's spelling", async () => {
   await renderApp(testDatabase, { url: '/notebook/grips' });
   await press('Tags');

@@ -9,21 +9,24 @@ import { useWrite } from '@/hooks/use-write';
 
 import { createUniqueNameSchema } from './profile-rules';
 
-/** A profile's name and weekly goal. Each valid change is saved at once. */
+/** A profile's name and weekly goal. Each change is saved at once. */
 export function ProfileFields({ profile }: { profile: ProfileSummary }): ReactNode {
   const write = useWrite();
   const { profiles } = useProfileState();
   // Null while the field is not being edited, so that it follows the stored name.
   const [typedName, setTypedName] = useState<string | null>(null);
+  const [nameBeforeEdit, setNameBeforeEdit] = useState(profile.name);
   const nameSchema = createUniqueNameSchema(profiles.filter(({ id }) => id !== profile.id));
   const error =
     typedName === null ? undefined : nameSchema.safeParse(typedName).error?.issues[0]?.message;
 
-  function changeName(name: string): void {
-    setTypedName(name);
-    if (nameSchema.safeParse(name).success) {
-      void write((transaction) => saveRecord(transaction, 'profiles', { ...profile, name }));
-    }
+  function changeName(text: string): void {
+    const previousName = typedName === null ? profile.name : nameBeforeEdit;
+    setNameBeforeEdit(previousName);
+    setTypedName(text);
+    // Clearing the field letter by letter must not leave its first letter as the stored name.
+    const name = nameSchema.safeParse(text).success ? text : previousName;
+    void write((transaction) => saveRecord(transaction, 'profiles', { ...profile, name }));
   }
 
   return (

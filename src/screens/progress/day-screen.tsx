@@ -22,10 +22,19 @@ import { SessionRow } from '@/screens/sessions/session-row';
 
 import { WeekStrip } from './week-strip';
 
-function DaySessions({ day: { sessions } }: { day: TrainingDay }): ReactNode {
+function DaySessions({ day: { date, sessions } }: { day: TrainingDay }): ReactNode {
   const catalog = useTechniqueCatalog();
   if (sessions.length === 0) {
-    return <EmptyState icon={CalendarIcon} title="No sessions on this day" />;
+    return (
+      <EmptyState
+        icon={CalendarIcon}
+        title="No sessions on this day"
+        action={{
+          label: 'Log a session',
+          onPress: () => router.navigate({ pathname: '/log', params: { date } }),
+        }}
+      />
+    );
   }
   const minutes = sessions.reduce((total, { durationMin }) => total + durationMin, 0);
   return (

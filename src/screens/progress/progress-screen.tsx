@@ -22,6 +22,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useActiveProfile, useProfileLabel } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
 import { useToday } from '@/hooks/use-today';
+import { openTechnique } from '@/screens/techniques/technique-rows';
 
 import { BeltSection } from './belt-section';
 import { HeatmapSection } from './heatmap-section';
@@ -39,7 +40,7 @@ function SubmissionSection({ title, emptyText, counts }: SubmissionSectionProps)
     key: techniqueKey,
     label: getTechniqueName(catalog, techniqueKey),
     value: occurrenceCount,
-    onPress: () => router.navigate(`/techniques/${techniqueKey}`),
+    onPress: () => openTechnique(techniqueKey),
   }));
   return (
     <>

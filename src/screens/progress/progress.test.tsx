@@ -49,6 +49,14 @@ describe('Progress', () => {
     expect(await screen.findByLabelText(/^Gi class, Monday 28 December/)).toBeVisible();
   });
 
+  it('logs a session on a day that has none', async () => {
+    await press('Browse days');
+    await press('Tuesday 5 January, 0 minutes');
+    await press('Log a session');
+    await press('Save');
+    expect(await screen.findByLabelText(/^Gi class, Tuesday 5 January/)).toBeVisible();
+  });
+
   it("shares an earlier month's image as a file URI", async () => {
     await press('Share a month');
     await press('Previous month');
@@ -162,6 +170,16 @@ describe('profiles', () => {
     await typeText('Name', ' mia');
     await press('Save');
     expect(screen.getByText('Another profile has this name. Add an initial.')).toBeVisible();
+  });
+
+  it('keeps the name when its field is cleared letter by letter', async () => {
+    await renderApp(testDatabase, { url: '/profiles' });
+    await press(/Mia/);
+    for (const text of ['Mi', 'M', '']) {
+      await typeText('Name', text);
+    }
+    await press('Back');
+    expect(await screen.findByText('Mia')).toBeVisible();
   });
 
   it('switches in two taps from Home, and names the log in a form', async () => {

@@ -53,6 +53,7 @@ export function PromotionForm({
     draftKey: isNew ? `newPromotion:${profileId}` : `promotion:${initialValues.id}`,
     schema: promotionSchema,
     initialValues,
+    followsInitialValues: !isNew,
     save: (transaction, promotion) => saveRecord(transaction, 'promotions', promotion),
     onSaved(promotion) {
       goBack();

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/sheet/section-label';
 import { groupItems } from '@/domain/collections';
 import { formatDate } from '@/domain/format';
 import type { LocalDate } from '@/domain/local-date';
-import { addLocalMonths } from '@/domain/local-month';
+import { listMonthStarts } from '@/domain/local-month';
 
 type MonthPickerDialogProps = {
   /** Each date is the first of its month. */
@@ -25,10 +25,7 @@ export function MonthPickerDialog({
   onChange,
   onClose,
 }: MonthPickerDialogProps): ReactNode {
-  const monthStarts: LocalDate[] = [];
-  for (let date = firstMonthStart; date <= lastMonthStart; date = addLocalMonths(date, 1)) {
-    monthStarts.push(date);
-  }
+  const monthStarts = listMonthStarts(firstMonthStart, lastMonthStart);
   const years = [...groupItems(monthStarts, (date) => formatDate(date, 'yyyy'))].reverse();
   return (
     <Dialog title="Month" onClose={onClose}>

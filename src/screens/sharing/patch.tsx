@@ -43,7 +43,7 @@ function PatchRow({ children }: PropsWithChildren): ReactNode {
 export function Patch({ content }: { content: PatchContent }): ReactNode {
   const { dateLabel, artwork, name, rank, figures } = content;
   return (
-    <View style={styles.patch}>
+    <View testID="fixed-size-text" style={styles.patch}>
       <View style={styles.stitch} />
       <View style={styles.top}>
         <PatchRow>

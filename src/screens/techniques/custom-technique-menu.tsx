@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { ActionMenu } from '@/components/dialog/action-menu';
+import { TextDialog } from '@/components/dialog/text-dialog';
 import { goBack } from '@/components/sheet/sheet';
 import { useSnackbar } from '@/components/snackbar';
 import { saveRecord } from '@/db/records';
@@ -15,7 +16,6 @@ import { formatCount } from '@/domain/format';
 import { nameSchema } from '@/domain/records/fields';
 import type { Technique } from '@/domain/technique';
 import { useWrite } from '@/hooks/use-write';
-import { TextDialog } from '@/screens/shared/text-dialog';
 
 export function CustomTechniqueMenu({ technique }: { technique: Technique }): ReactNode {
   const { key, name, category } = technique;
@@ -58,8 +58,8 @@ export function CustomTechniqueMenu({ technique }: { technique: Technique }): Re
           draftKey={`techniqueName:${key}`}
           schema={nameSchema}
           initialText={name}
-          save={(transaction, newName) =>
-            saveRecord(transaction, 'customTechniques', { id: key, name: newName, category })
+          save={(transaction, { text }) =>
+            saveRecord(transaction, 'customTechniques', { id: key, name: text, category })
           }
           onClose={() => setIsRenaming(false)}
         />

@@ -28,12 +28,12 @@ const ROLE_TITLES = {
 };
 
 function TermPicture({ term: { key, term, definition } }: { term: GlossaryTerm }): ReactNode {
-  const { drawings, hasFailed, retry } = useDrawings({ type: 'term', key });
+  const { drawings, hasFailed, retryDownload } = useDrawings({ type: 'term', key });
   const [isZoomed, setIsZoomed] = useState(false);
   const drawingProps = { drawing: drawings?.[0], accessibilityLabel: `Drawing of ${term}` };
   return (
     <>
-      <DrawingCard hasFailed={hasFailed} onRetry={retry} onZoom={() => setIsZoomed(true)}>
+      <DrawingCard hasFailed={hasFailed} onRetry={retryDownload} onZoom={() => setIsZoomed(true)}>
         <View style={styles.picture}>
           <DrawingView {...drawingProps} />
           <AppText>{definition}</AppText>

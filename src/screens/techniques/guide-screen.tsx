@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/sheet/empty-state';
 import { ListRow } from '@/components/sheet/list-row';
+import { SectionList } from '@/components/sheet/section-list';
 import { SegmentedControl } from '@/components/sheet/segmented-control';
 import { Sheet } from '@/components/sheet/sheet';
 import { SearchField } from '@/components/sheet/text-field';
@@ -12,7 +13,6 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useActiveProfile } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
-import { SectionList } from '@/screens/shared/section-list';
 import { spacing } from '@/theme';
 
 import {

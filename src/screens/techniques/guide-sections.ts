@@ -1,3 +1,4 @@
+import type { ListSection } from '@/components/sheet/section-list';
 import { CORE_TECHNIQUES } from '@/content/core-techniques';
 import { GLOSSARY, type GlossaryTerm } from '@/content/glossary';
 import { findCoreTechnique, formatPosition, searchGlossary } from '@/content/guide/guide-queries';
@@ -8,7 +9,6 @@ import {
 } from '@/content/technique-catalog';
 import { groupItems, splitIntoChunks } from '@/domain/collections';
 import { type CoreTechnique, type Technique, TECHNIQUE_CATEGORY_LABELS } from '@/domain/technique';
-import type { ListSection } from '@/screens/shared/section-list';
 
 export const GUIDE_VIEWS = ['category', 'position', 'glossary'] as const;
 export type GuideView = (typeof GUIDE_VIEWS)[number];

@@ -153,3 +153,11 @@ describe('the user’s own technique', () => {
     expect(await screen.findByLabelText('Drilled: 1')).toBeVisible();
   });
 });
+
+it('adds a submission without asking for its category', async () => {
+  await renderApp(testDatabase, { url: '/log' });
+  await press('Submissions');
+  await typeText('Search or add your own', 'Mir lock');
+  await press('Add “Mir lock”');
+  expect(await screen.findByLabelText('Increase Mir lock')).toBeVisible();
+});

@@ -5,52 +5,36 @@ import { Button } from '@/components/sheet/button';
 import { ChipGroup, ChoiceChip } from '@/components/sheet/choice-chip';
 import { Notice } from '@/components/sheet/notice';
 import { SectionLabel } from '@/components/sheet/section-label';
-import { saveRecord } from '@/db/records';
 import {
   TECHNIQUE_CATEGORIES,
   TECHNIQUE_CATEGORY_LABELS,
   type TechniqueCategory,
 } from '@/domain/technique';
-import { describeWriteError } from '@/domain/user-error';
-import { useDatabase, useServices } from '@/hooks/app-context';
 
 type NewTechniqueDialogProps = {
   name: string;
-  /** Fixes the category, which the user otherwise chooses. */
-  category?: TechniqueCategory;
-  onAdded: (techniqueKey: string) => void;
+  saveError: string | null;
+  onAdd: (category: TechniqueCategory) => void;
   onClose: () => void;
 };
 
+/** Asks for the category of a technique that the user adds. */
 export function NewTechniqueDialog({
   name,
-  category: fixedCategory,
-  onAdded,
+  saveError,
+  onAdd,
   onClose,
 }: NewTechniqueDialogProps): ReactNode {
-  const database = useDatabase();
-  const [id] = useState(useServices().createId);
-  const [category, setCategory] = useState(fixedCategory ?? 'sweep');
-  const [error, setError] = useState<string | null>(null);
-
-  function addTechnique(): void {
-    database
-      .write((transaction) => saveRecord(transaction, 'customTechniques', { id, name, category }))
-      .then(
-        () => onAdded(id),
-        (cause: unknown) => setError(describeWriteError(cause)),
-      );
-  }
-
+  const [category, setCategory] = useState<TechniqueCategory>('sweep');
   return (
     <Dialog
       title={name}
       onClose={onClose}
-      footer={<Button label="Add technique" isWide onPress={addTechnique} />}
+      footer={<Button label="Add technique" isWide onPress={() => onAdd(category)} />}
     >
       <SectionLabel title="Category" />
       <ChipGroup>
-        {(fixedCategory ? [fixedCategory] : TECHNIQUE_CATEGORIES).map((option) => (
+        {TECHNIQUE_CATEGORIES.map((option) => (
           <ChoiceChip
             key={option}
             label={TECHNIQUE_CATEGORY_LABELS[option]}
@@ -59,7 +43,7 @@ export function NewTechniqueDialog({
           />
         ))}
       </ChipGroup>
-      {error && <Notice tone="error" message={error} />}
+      {saveError && <Notice tone="error" message={saveError} />}
     </Dialog>
   );
 }

@@ -43,7 +43,10 @@ type StepViewerProps = { techniqueKey: string; entry: GuideEntry };
 
 /** The steps of a technique as pages that can be swiped, picked, played in turn and enlarged. */
 export function StepViewer({ techniqueKey, entry }: StepViewerProps): ReactNode {
-  const { drawings, hasFailed, retry } = useDrawings({ type: 'technique', key: techniqueKey });
+  const { drawings, hasFailed, retryDownload } = useDrawings({
+    type: 'technique',
+    key: techniqueKey,
+  });
   const pager = useRef<ScrollView>(null);
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width - 2 * spacing.lg);
   const [stepIndex, setStepIndex] = useState(0);
@@ -107,7 +110,7 @@ export function StepViewer({ techniqueKey, entry }: StepViewerProps): ReactNode 
 
   return (
     <>
-      <DrawingCard hasFailed={hasFailed} onRetry={retry} onZoom={() => setIsZoomed(true)}>
+      <DrawingCard hasFailed={hasFailed} onRetry={retryDownload} onZoom={() => setIsZoomed(true)}>
         <AppText variant="caption" style={styles.legend}>
           You are in white
         </AppText>

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/sheet/notice';
 import { CardSlice, SheetList } from '@/components/sheet/sheet-list';
 import { SearchField } from '@/components/sheet/text-field';
 import { BUILT_IN_TECHNIQUES, searchTechniques } from '@/content/technique-catalog';
+import { saveRecord } from '@/db/records';
 import { listRecentTechniqueKeys } from '@/db/repositories/technique-tags';
 import { MAX_NAME_LENGTH } from '@/domain/records/fields';
 import { normalizeSearchText } from '@/domain/search';
@@ -19,6 +20,8 @@ import {
   TECHNIQUE_CATEGORY_LABELS,
   type TechniqueCategory,
 } from '@/domain/technique';
+import { describeWriteError } from '@/domain/user-error';
+import { useDatabase, useServices } from '@/hooks/app-context';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useProfileState } from '@/hooks/use-profiles';
 import { useTechniqueCatalog } from '@/hooks/use-technique-catalog';
@@ -52,6 +55,8 @@ export function TechniquePickerDialog({
   header,
   renderSelectedControl,
 }: TechniquePickerDialogProps): ReactNode {
+  const database = useDatabase();
+  const { createId } = useServices();
   const catalog = useTechniqueCatalog();
   const profileId = useProfileState().activeProfile?.id ?? '';
   const recentKeys = useDatabaseQuery(['recentTechniqueKeys', profileId], (reader) =>
@@ -59,6 +64,8 @@ export function TechniquePickerDialog({
   );
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const isSaving = useRef(false);
   // Fixed while the dialog is open, so that a row does not move when it is pressed.
   const [pinnedKeys, setPinnedKeys] = useState(selectedKeys);
 
@@ -79,6 +86,22 @@ export function TechniquePickerDialog({
     setQuery('');
     setPinnedKeys([techniqueKey, ...pinnedKeys]);
     onPick(techniqueKey);
+  }
+
+  async function addTechnique(newCategory: TechniqueCategory): Promise<void> {
+    if (isSaving.current) {
+      return;
+    }
+    const technique = { id: createId(), name: newName, category: newCategory };
+    isSaving.current = true;
+    setSaveError(null);
+    try {
+      await database.write((transaction) => saveRecord(transaction, 'customTechniques', technique));
+      pickNewTechnique(technique.id);
+    } catch (error) {
+      setSaveError(describeWriteError(error));
+    }
+    isSaving.current = false;
   }
 
   function renderRow(technique: Technique): ReactNode {
@@ -125,6 +148,7 @@ export function TechniquePickerDialog({
           onChangeText={setQuery}
         />
         {matches.length === 0 && !canAdd && <Notice message="No technique matches" />}
+        {saveError && !isAdding && <Notice tone="error" message={saveError} />}
       </View>
       {recentKeys && (
         <SheetList
@@ -143,7 +167,7 @@ export function TechniquePickerDialog({
                     title={`Add “${newName}”`}
                     icon={Plus}
                     hasChevron={false}
-                    onPress={() => setIsAdding(true)}
+                    onPress={() => (category ? void addTechnique(category) : setIsAdding(true))}
                   />
                 </RowCard>
               </View>
@@ -154,8 +178,8 @@ export function TechniquePickerDialog({
       {isAdding && (
         <NewTechniqueDialog
           name={newName}
-          category={category}
-          onAdded={pickNewTechnique}
+          saveError={saveError}
+          onAdd={(newCategory) => void addTechnique(newCategory)}
           onClose={() => setIsAdding(false)}
         />
       )}

@@ -18,7 +18,7 @@ type LoadedDrawings = {
   drawings: readonly Drawing[] | undefined;
   /** Only on web, where each set of drawings is a download. */
   hasFailed: boolean;
-  retry: () => void;
+  retryDownload: () => void;
 };
 
 /** Evaluates the drawings of `source` on first use. */
@@ -31,5 +31,5 @@ export function useDrawings({ type, key }: DrawingSource): LoadedDrawings {
     staleTime: Infinity,
     retry: false,
   });
-  return { drawings: data, hasFailed: isError, retry: () => void refetch() };
+  return { drawings: data, hasFailed: isError, retryDownload: () => void refetch() };
 }
