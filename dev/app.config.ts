@@ -11,6 +11,8 @@ const config: ExpoConfig = {
   slug: rootConfig.slug,
   version: rootConfig.version,
   scheme: rootConfig.scheme,
+  orientation: rootConfig.orientation,
+  userInterfaceStyle: rootConfig.userInterfaceStyle,
   ios: { bundleIdentifier: rootConfig.ios?.bundleIdentifier },
   android: { package: rootConfig.android?.package },
   web: { ...rootConfig.web, favicon: '../assets/favicon.png' },

@@ -10,7 +10,7 @@ async function startDevelopment(expoArguments: string[]): Promise<void> {
     return null;
   });
   try {
-    process.exitCode = await runCommand('expo', ['start', 'dev', ...expoArguments]);
+    process.exitCode = await runCommand('expo', ['start', 'dev', '--dev-client', ...expoArguments]);
   } finally {
     await stopSuite?.();
   }

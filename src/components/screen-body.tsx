@@ -60,7 +60,9 @@ export function ScreenBody({
         ) : (
           children
         )}
-        <SnackbarOutlet />
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.snackbarLayer}>
+          <SnackbarOutlet />
+        </KeyboardStickyView>
       </View>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -79,6 +81,7 @@ export function ScreenBody({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  snackbarLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: {
     flexGrow: 1,
     gap: spacing.md,

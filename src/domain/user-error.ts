@@ -17,7 +17,7 @@ export function describeWriteError(error: unknown): string {
     return error.message;
   }
   const cause = getRootCauseMessage(error);
-  if (/disk is full|no space left|quota/i.test(cause)) {
+  if (/disk is full|no space left|enough space|out of space|quota/i.test(cause)) {
     return 'Not saved: this device is out of storage. Free some space and try again.';
   }
   return `Not saved: ${cause.slice(0, 120)}. Try again.`;

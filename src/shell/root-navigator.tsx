@@ -18,7 +18,7 @@ const NAVIGATION_THEME = {
 export function RootNavigator(): ReactNode {
   const hasProfile = useProfileState().activeProfile !== null;
   const isOpen = useLogAccess() === 'open';
-  const needsOnboarding = isOpen && !hasProfile;
+
   const isMotionReduced = useReducedMotion();
 
   const sheetOptions = {
@@ -38,16 +38,13 @@ export function RootNavigator(): ReactNode {
           <WindowLayout routeNames={state.routes.map(({ name }) => name)}>{children}</WindowLayout>
         )}
       >
-        <Stack.Protected guard={!needsOnboarding}>
-          <Stack.Screen name="index" options={{ animation: 'fade' }} />
-        </Stack.Protected>
+        {/* Never guarded: iOS cannot remove a screen from beneath a presented sheet. */}
+        <Stack.Screen name="index" />
         <Stack.Protected guard={isOpen && hasProfile}>
           <Stack.Screen name="(sheets)" options={sheetOptions} />
           <Stack.Screen name="(screens)" options={fullScreenOptions} />
         </Stack.Protected>
-        <Stack.Protected guard={needsOnboarding}>
-          <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
-        </Stack.Protected>
+
         <Stack.Screen name="(public-sheets)" options={sheetOptions} />
         <Stack.Screen name="(public-screens)" options={fullScreenOptions} />
       </Stack>

@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDesktop } from '@/hooks/use-is-desktop';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 import { desktopSizes } from '@/theme/desktop';
 
+import { Overlay } from './overlay';
 import { ScreenHeader } from '../screen-header';
 import { IconButton } from '../sheet/icon-button';
 
@@ -30,16 +32,13 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
+  const isScreenFocused = useIsScreenFocused();
+  // A screen that opens meanwhile, such as the paywall, would be beneath the overlay.
+  if (!isScreenFocused) {
+    return null;
+  }
   return (
-    // Without an animation, iOS can present a screen or the share sheet as soon as this closes.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -77,7 +76,7 @@ export function Dialog({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

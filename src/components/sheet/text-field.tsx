@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, fontFamilies, maxFontScales, radii, sizes, spacing, typography } from '@/theme';
 
 import { AppText } from '../app-text';
+import { CanFocusContext } from '../dialog/overlay-context';
 import { Icon } from '../icon';
 import { Touchable } from '../touchable';
 
@@ -15,10 +16,15 @@ const GROW_WITH_CONTENT = Platform.select<object>({ web: { fieldSizing: 'content
 /** A `TextInput` with the theme's text, and no frame. */
 export function PlainTextInput({
   style,
+  autoFocus,
   ...props
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactNode {
+  const shouldFocus = use(CanFocusContext) && autoFocus;
   return (
     <TextInput
+      // `autoFocus` acts only on mount.
+      key={String(shouldFocus)}
+      autoFocus={shouldFocus}
       placeholderTextColor={colors.secondaryText}
       selectionColor={colors.accent}
       keyboardAppearance="dark"

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -56,9 +57,12 @@ export function OtherAccountQuestion({
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function replaceLog(): Promise<void> {
+    // Without a profile the sheets beneath this one are removed, which iOS cannot do in place.
+    router.dismissTo('/');
     if (await answer((transaction) => replaceLogWithAccount(transaction, account))) {
       await drafts.discardAllDrafts();
     }
+    router.navigate('/account');
   }
 
   const unsyncedWarning =

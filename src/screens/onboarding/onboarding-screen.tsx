@@ -33,7 +33,7 @@ const STEPS = [
 export function OnboardingScreen(): ReactNode {
   const today = useToday();
   const [stepIndex, setStepIndex] = useState(0);
-  // The root layout's profile guard opens Home once the profile exists.
+  // `IndexScreen` shows Home once the profile exists.
   const form = useDraftForm<ProfileSetup>({
     draftKey: 'onboarding',
     schema: profileSetupSchema,

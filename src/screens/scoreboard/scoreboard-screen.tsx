@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { ActionDialog } from '@/components/dialog/action-menu';
+import { TextDialog } from '@/components/dialog/text-dialog';
 import { Icon } from '@/components/icon';
 import { MatBackground } from '@/components/mat-background';
 import { PanelCenterButton, PanelIconButton } from '@/components/panel/panel-buttons';
@@ -32,7 +33,6 @@ import {
 } from '@/domain/scoreboard';
 import { openPaywall, useProAccess, useProAction } from '@/hooks/use-pro-access';
 import { useAthleteNames } from '@/screens/competition/use-athlete-names';
-import { TextDialog } from '@/screens/shared/text-dialog';
 import { maxFontScales, sizes, spacing } from '@/theme';
 
 import { MatchOptionsDialog } from './match-options-dialog';
@@ -139,7 +139,7 @@ function ScoreboardPanel({ stored }: { stored: Scoreboard | null }): ReactNode {
           draftKey="scoreboard:opponent"
           schema={scoreboardSchema.shape.opponent}
           initialText={scoreboard.opponent}
-          save={saveOpponent}
+          save={(transaction, { text }) => saveOpponent(transaction, text)}
           onClose={closeDialog}
         />
       )}

@@ -1,7 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Sheet } from '@/components/sheet/sheet';
 import { getTemplateSession } from '@/db/repositories/sessions';
+import { localDateSchema } from '@/domain/records/fields';
 import { createSessionFormValues } from '@/domain/session-form';
 import { useServices } from '@/hooks/app-context';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
@@ -14,10 +16,12 @@ export function LogSessionScreen(): ReactNode {
   const { createId, getNow } = useServices();
   const profileId = useActiveProfile().id;
   const today = useToday();
+  const requestedDate = localDateSchema.safeParse(useLocalSearchParams().date).data;
+  const date = requestedDate ?? today;
   const [id] = useState(createId);
   const template = useDatabaseQuery(
-    ['templateSession', profileId, today],
-    (reader) => getTemplateSession(reader, profileId, today),
+    ['templateSession', profileId, date],
+    (reader) => getTemplateSession(reader, profileId, date),
     { shouldKeepPrevious: true },
   );
 
@@ -26,8 +30,13 @@ export function LogSessionScreen(): ReactNode {
   }
   return (
     <SessionForm
-      draftKey={`newSession:${profileId}`}
-      initialValues={createSessionFormValues({ id, profileId, now: getNow(), template })}
+      draftKey={
+        requestedDate ? `newSession:${profileId}:${requestedDate}` : `newSession:${profileId}`
+      }
+      initialValues={{
+        ...createSessionFormValues({ id, profileId, now: getNow(), template }),
+        date,
+      }}
     />
   );
 }
