@@ -72,6 +72,7 @@ export function PaywallScreen(): ReactNode {
             {backendConfig && account === null && (
               <Button variant="link" label="Sign in" onPress={() => router.push('/sign-in')} />
             )}
+            <Button variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
           </View>
         </View>
       }
