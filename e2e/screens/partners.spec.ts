@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import {
   completeOnboarding,
   getControl,
@@ -48,7 +50,7 @@ test('cards and the scanner', async ({ page }) => {
   await captureScreen(page, 'partner-form');
   await press(page, 'Save');
   await press(page, /^Maria/);
-  await page.getByText(/^No rounds with/).waitFor();
+  await page.getByText('No rounds together yet').waitFor();
   await captureScreen(page, 'partner-no-rounds');
   await press(page, 'Back');
   await press(page, 'My card');
@@ -57,6 +59,9 @@ test('cards and the scanner', async ({ page }) => {
   await press(page, 'Scan their card');
   await page.getByLabel('Camera viewfinder').waitFor();
   await captureScreen(page, 'scan-card');
+  await showToCamera(page, await readFile('e2e/support/url-qr-code.png'));
+  await page.getByText('Not a partner card').waitFor();
+  await captureScreen(page, 'scan-card-error');
   await showToCamera(page, cardImage);
   await getControl(page, 'Add as someone new').waitFor();
   await captureScreen(page, 'scan-card-same-person');

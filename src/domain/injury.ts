@@ -35,15 +35,15 @@ export function getHealingProgress(injury: HealingPeriod, today: LocalDate): num
 export function getHealingFigure(
   injury: Injury,
   today: LocalDate,
-): { dayCount: number; suffix: 'left' | 'over' | 'to heal' } {
+): { dayCount: number; suffix: 'left' | 'overdue' | 'injured' } {
   if (injury.healedDate) {
-    return { dayCount: countDaysBetween(injury.startDate, injury.healedDate), suffix: 'to heal' };
+    return { dayCount: countDaysBetween(injury.startDate, injury.healedDate), suffix: 'injured' };
   }
   const daysLeft = countDaysLeft(injury, today);
-  return { dayCount: Math.abs(daysLeft), suffix: daysLeft < 0 ? 'over' : 'left' };
+  return { dayCount: Math.abs(daysLeft), suffix: daysLeft < 0 ? 'overdue' : 'left' };
 }
 
-/** Returns "9 days left", "2 days over" or "21 days to heal". */
+/** Returns "9 days left", "2 days overdue" or "21 days injured". */
 export function formatHealingStatus(injury: Injury, today: LocalDate): string {
   const { dayCount, suffix } = getHealingFigure(injury, today);
   return `${formatCount(dayCount, 'day')} ${suffix}`;

@@ -13,6 +13,7 @@ import {
   getRemainingMs,
   pauseClock,
   type PointValue,
+  rebaseClock,
   type Scoreboard,
   type ScoreEvent,
   selectScoreboard,
@@ -141,6 +142,10 @@ describe('the clock', () => {
 
   it('never exceeds the duration when the device clock is set back', () => {
     expect(getRemainingMs(startClock(BLANK, MS_PER_MINUTE), 0)).toBe(5 * MS_PER_MINUTE);
+  });
+
+  it('stays finished when the device clock is set back after it expired', () => {
+    expect(getMatchPhase(rebaseClock(RUNNING, 6 * MS_PER_MINUTE, 0), 0)).toBe('finished');
   });
 
   it('stays at the time of a submission after it is undone', () => {

@@ -69,7 +69,7 @@ export function hasMatchStarted({ events, elapsedMs, runningSince }: Scoreboard)
   return events.length > 0 || elapsedMs > 0 || runningSince !== null;
 }
 
-/** A started match stays with its profile. Another profile's unstarted one gives way to `blank`. */
+/** A started match stays with its profile. Another profile's unstarted one is replaced by `blank`. */
 export function selectScoreboard(stored: Scoreboard | null, blank: Scoreboard): Scoreboard {
   return stored && (hasMatchStarted(stored) || stored.profileId === blank.profileId)
     ? stored
@@ -175,6 +175,11 @@ export function startClock(scoreboard: Scoreboard, now: number): Scoreboard {
     : scoreboard;
 }
 
+/** Keeps the time left after the device's clock stepped back from `previousNow` to `now`. */
+export function rebaseClock(scoreboard: Scoreboard, previousNow: number, now: number): Scoreboard {
+  return startClock(pauseClock(scoreboard, previousNow), now);
+}
+
 /** Adds `offsetMs` to the time left, within the match's duration. An expired clock stays stopped. */
 export function adjustClock(scoreboard: Scoreboard, offsetMs: number, now: number): Scoreboard {
   const { elapsedMs } = pauseClock(scoreboard, now);
@@ -190,7 +195,7 @@ export function setMatchDuration(
   durationMin: MatchDuration,
   now: number,
 ): Scoreboard {
-  // Settles an expired clock first, which would otherwise run on into a longer duration.
+  // Stops an expired clock first, which would otherwise continue into a longer duration.
   return { ...adjustClock(scoreboard, 0, now), durationMin };
 }
 

@@ -1,4 +1,5 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { playHaptic } from './haptics';
 import roundEndSound from '../../assets/sounds/round_end.wav';
@@ -9,21 +10,29 @@ export type Beep = 'roundStart' | 'warning' | 'roundEnd';
 
 const HAPTICS = { roundStart: 'success', warning: 'warning', roundEnd: 'error' } as const;
 
+/** Deactivating iOS's audio session after a beep would stop a clip that the app is playing. */
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
+
 let players: Record<Beep, AudioPlayer> | undefined;
+let isAudioModeSet = false;
 
 /** Loads the sounds once. Call it when a clock starts, so that its first beep is on time. */
 export function loadBeeps(): Record<Beep, AudioPlayer> {
   players ??= {
-    roundStart: createAudioPlayer(roundStartSound),
-    warning: createAudioPlayer(warningSound),
-    roundEnd: createAudioPlayer(roundEndSound),
+    roundStart: createAudioPlayer(roundStartSound, PLAYER_OPTIONS),
+    warning: createAudioPlayer(warningSound, PLAYER_OPTIONS),
+    roundEnd: createAudioPlayer(roundEndSound, PLAYER_OPTIONS),
   };
   return players;
 }
 
 async function playSound(beep: Beep): Promise<void> {
-  // Video and dictation change the app's audio session, so each beep sets its own mode.
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  // On iOS, video and dictation change the app's audio session between beeps. On Android the
+  // mode persists, and setting it also switches a call to the speaker.
+  if (Platform.OS === 'ios' || !isAudioModeSet) {
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    isAudioModeSet = true;
+  }
   const player = loadBeeps()[beep];
   await player.seekTo(0);
   player.play();

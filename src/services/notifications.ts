@@ -16,8 +16,8 @@ const CHANNELS: Record<NotificationChannel, { name: string; sound?: string; isAl
   reminders: { name: 'Reminders', isAlarm: false },
 };
 
-/** From this API level, Android can withhold exact alarms until the user allows them. */
-const EXACT_ALARM_SETTING_API_LEVEL = 33;
+/** From this API level (Android 14), the system denies exact alarms until the user allows them. */
+const EXACT_ALARM_SETTING_API_LEVEL = 34;
 
 const scheduleMutex = new Mutex();
 

@@ -19,4 +19,4 @@ export const bodyMapSizes = {
 
 export const bodyMapOpacities = { detail: 0.55 } as const;
 
-export const healingBarSizes = { height: 14, segmentCount: 24 } as const;
+export const healingBarSizes = { height: 14 } as const;

@@ -98,6 +98,19 @@ describe('competition with Pro', () => {
     });
   });
 
+  it('keeps a synced date when only the name of a tournament is edited', async () => {
+    const { database } = testDatabase;
+    const id = 'demo-tournament-0';
+    await renderApp(testDatabase, { url: `/tournaments/${id}/edit` });
+    await typeText('Name', 'Leeds Open');
+    const synced = { id, profileId, name: 'London', date: '2027-03-01' };
+    await database.write((transaction) => saveRecords(transaction, 'tournaments', [synced]));
+    await relaunchApp(0, `/tournaments/${id}/edit`);
+    await press('Save');
+    const detail = await database.read((reader) => getTournamentDetail(reader, id));
+    expect(detail?.tournament).toMatchObject({ name: 'Leeds Open', date: '2027-03-01' });
+  });
+
   it('restores a deleted tournament with its matches', async () => {
     await renderApp(testDatabase, { url: '/competition' });
     await pressEach(/^Northern/, 'More', 'Delete tournament');
@@ -189,6 +202,14 @@ describe('the scoreboard', () => {
     expect([...fakeNotifications.pending.keys()]).toEqual(['scoreboard:end']);
     await press('Pause');
     expect(fakeNotifications.pending.size).toBe(0);
+  });
+
+  it('keeps the time left when the device clock is set back', async () => {
+    await press('Start');
+    await advanceTime(2 * MS_PER_MINUTE);
+    jest.setSystemTime(Date.now() - 60 * MS_PER_MINUTE);
+    await advanceTime(10_500);
+    expect(screen.getByLabelText('3:51 left')).toBeOnTheScreen();
   });
 
   it('reopens a running match after a kill', async () => {

@@ -32,7 +32,13 @@ import { SubmissionField } from './submission-field';
 import { useAthleteNames } from './use-athlete-names';
 import { useRouteMatch, useRouteTournament } from './use-route-records';
 
-type MatchFormProps = { title: string; draftKey: string; profileId: string; initialValues: Match };
+type MatchFormProps = {
+  title: string;
+  draftKey: string;
+  profileId: string;
+  initialValues: Match;
+  followsInitialValues?: boolean;
+};
 
 function MatchForm({ title, profileId, ...formOptions }: MatchFormProps): ReactNode {
   const runProAction = useProAction();
@@ -152,6 +158,7 @@ export function EditMatchScreen(): ReactNode {
       draftKey={`match:${detail.match.id}`}
       profileId={detail.tournament.profileId}
       initialValues={detail.match}
+      followsInitialValues
     />
   );
 }

@@ -26,6 +26,7 @@ type TournamentFormProps = {
   title: string;
   draftKey: string;
   initialValues: Tournament;
+  followsInitialValues?: boolean;
   onSaved: (tournament: Tournament) => void;
 };
 
@@ -98,6 +99,7 @@ export function EditTournamentScreen(): ReactNode {
       title="Edit tournament"
       draftKey={`tournament:${detail.tournament.id}`}
       initialValues={detail.tournament}
+      followsInitialValues
       onSaved={goBack}
     />
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from '@/components/charts/line-chart';
 import { DisplayText } from '@/components/panel/display-text';
 import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
-import { createRange } from '@/domain/collections';
+import { SegmentBar } from '@/components/panel/segment-bar';
 import { formatCount, formatDate } from '@/domain/format';
 import {
   formatHealingStatus,
@@ -17,17 +17,14 @@ import {
 import { countDaysBetween } from '@/domain/local-date';
 import { type Injury, MAX_SEVERITY } from '@/domain/records/injury';
 import { useToday } from '@/hooks/use-today';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { healingBarSizes } from '@/theme/injuries';
-
-const SEGMENT_NUMBERS = createRange(1, healingBarSizes.segmentCount);
 
 /** The days left, and a bar from the start date to the expected or actual heal date. */
 export function HealingDisplay({ injury }: { injury: Injury }): ReactNode {
   const today = useToday();
   const { dayCount, suffix } = getHealingFigure(injury, today);
   const progress = injury.healedDate ? 1 : getHealingProgress(injury, today);
-  const litCount = Math.max(1, Math.floor(progress * healingBarSizes.segmentCount));
   const startDate = formatDate(injury.startDate);
   const endDate = formatDate(injury.healedDate ?? getExpectedHealDate(injury));
   const endLabel = injury.healedDate ? 'Healed' : 'Expected';
@@ -44,11 +41,7 @@ export function HealingDisplay({ injury }: { injury: Injury }): ReactNode {
         <DisplayText size="number">{dayCount}</DisplayText>
         <DisplayText size="medium">{`${dayCount === 1 ? 'day' : 'days'} ${suffix}`}</DisplayText>
       </View>
-      <View style={styles.bar}>
-        {SEGMENT_NUMBERS.map((number) => (
-          <View key={number} style={[styles.segment, number <= litCount && styles.litSegment]} />
-        ))}
-      </View>
+      <SegmentBar progress={progress} height={healingBarSizes.height} />
       <View style={styles.dates}>
         <View>
           <DisplayText color="displaySecondary">Started</DisplayText>
@@ -89,9 +82,6 @@ export function SeverityChart({ injury }: { injury: Injury }): ReactNode {
 const styles = StyleSheet.create({
   display: { flexGrow: 0, gap: spacing.md, padding: spacing.lg },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  bar: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: healingBarSizes.height, backgroundColor: colors.displayInactive },
-  litSegment: { backgroundColor: colors.displayActive },
   dates: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   endDate: { alignItems: 'flex-end' },
 });

@@ -58,6 +58,7 @@ function InjuryForm({ title, storedInjury, ...formOptions }: InjuryFormProps): R
   const form = useDraftForm<InjuryFormValues>({
     ...formOptions,
     schema: createInjuryFormSchema(latestStartDate),
+    followsInitialValues: storedInjury !== null,
     save: saveInjuryForm,
   });
   const { values, errors, setValues } = form;

@@ -1,9 +1,6 @@
-import { useEffect } from 'react';
-
 import { MINUTES_PER_HOUR } from '@/domain/local-date';
-import { usePermission } from '@/hooks/use-permission';
+import { useScheduledNotification } from '@/hooks/use-scheduled-notification';
 import type { LocalNotification } from '@/services/notification-types';
-import { NOTIFICATION_PERMISSION, replaceNotifications } from '@/services/notifications';
 
 import { useActiveInjuries, useInjuryReminder } from './use-injuries';
 
@@ -27,17 +24,9 @@ function createReminder(minuteOfDay: number): LocalNotification {
 export function InjuryReminderTask(): null {
   const injuries = useActiveInjuries();
   const reminder = useInjuryReminder();
-  const isGranted = usePermission(NOTIFICATION_PERMISSION).state === 'granted';
   const isLoaded = injuries !== undefined && reminder !== undefined;
   const minuteOfDay = injuries?.length && reminder?.isEnabled ? reminder.minuteOfDay : null;
 
-  // `isGranted` is a dependency because nothing is scheduled until the permission is granted.
-  useEffect(() => {
-    if (isLoaded) {
-      const notifications = minuteOfDay === null ? [] : [createReminder(minuteOfDay)];
-      void replaceNotifications('injury:', notifications);
-    }
-  }, [isLoaded, isGranted, minuteOfDay]);
-
+  useScheduledNotification('injury:', isLoaded ? minuteOfDay : undefined, createReminder);
   return null;
 }

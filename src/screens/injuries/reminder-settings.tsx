@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { TimeField } from '@/components/fields/time-field';
+import { NotificationNotice } from '@/components/notification-notice';
 import { RowCard } from '@/components/sheet/card';
 import { Notice } from '@/components/sheet/notice';
 import { SwitchRow } from '@/components/sheet/switch-row';
@@ -16,28 +16,9 @@ import { useInjuryReminder } from './use-injuries';
 
 /** Explains why an enabled reminder will not arrive, with the action that resolves it. */
 export function ReminderNotice(): ReactNode {
-  const { state, request } = usePermission(NOTIFICATION_PERMISSION);
-  const reminder = useInjuryReminder();
-  if (!reminder?.isEnabled) {
-    return null;
-  }
-  if (state === 'denied') {
-    return (
-      <Notice
-        message="Notifications are off for Matside, so the daily reminder will not arrive."
-        action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
-      />
-    );
-  }
-  if (state === 'undetermined') {
-    return (
-      <Notice
-        message="The daily reminder needs permission to send notifications."
-        action={{ label: 'Allow', onPress: () => void request() }}
-      />
-    );
-  }
-  return null;
+  return useInjuryReminder()?.isEnabled ? (
+    <NotificationNotice message="Notifications are off for Matside, so the daily reminder will not arrive." />
+  ) : null;
 }
 
 /** The reminder belongs to the device, so it can be changed without Pro access. */

@@ -51,11 +51,11 @@ function IdentityQuestion({
       contentStyle={styles.question}
     >
       <AppText variant="question" role="heading" isCentered>
-        {`The same ${card.name}?`}
+        The same person?
       </AppText>
       <BeltBar belt={card.belt} stripes={card.stripes} />
       <AppText color="secondaryText" isCentered>
-        {`This card says ${formatRank(card).toLowerCase()}. Past rounds keep their belt.`}
+        {`This card says ${card.name}, ${formatRank(card).toLowerCase()}. Past rounds keep their belt.`}
       </AppText>
       <RowCard>
         {candidates.map((partner) => (

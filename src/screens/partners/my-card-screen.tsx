@@ -11,7 +11,7 @@ import { Sheet } from '@/components/sheet/sheet';
 import { formatRank } from '@/domain/format';
 import { encodePartnerCard } from '@/domain/partner-card';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { radii, shadows, spacing } from '@/theme';
+import { maxFontScales, radii, shadows, spacing } from '@/theme';
 import { qrCodeColors, scannerSizes } from '@/theme/scanner';
 
 import { CardScanner } from './card-scanner';
@@ -47,7 +47,12 @@ export function MyCardScreen(): ReactNode {
           <BeltBar belt={profile.belt} stripes={profile.stripes} size="large" />
         </View>
         <View style={styles.holder}>
-          <AppText variant="statistic" color="onMainButton" isCentered>
+          <AppText
+            variant="statistic"
+            color="onMainButton"
+            isCentered
+            maxFontSizeMultiplier={maxFontScales.panel}
+          >
             {profile.name}
           </AppText>
           <AppText variant="control" color="panelLabel" isCentered>

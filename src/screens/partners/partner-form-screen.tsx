@@ -17,14 +17,18 @@ import { useActiveProfile } from '@/hooks/use-profiles';
 
 import { usePartner } from './use-partners';
 
-type PartnerFormProps = { title: string; draftKey: string; initialValues: Partner };
+type PartnerFormProps = {
+  title: string;
+  draftKey: string;
+  initialValues: Partner;
+  followsInitialValues?: boolean;
+};
 
-function PartnerForm({ title, draftKey, initialValues }: PartnerFormProps): ReactNode {
+function PartnerForm({ title, ...formOptions }: PartnerFormProps): ReactNode {
   const { isChild } = useActiveProfile();
   const form = useDraftForm<Partner>({
-    draftKey,
+    ...formOptions,
     schema: partnerSchema,
-    initialValues,
     save: (transaction, partner) => saveRecord(transaction, 'partners', partner),
     onSaved: goBack,
   });
@@ -75,7 +79,12 @@ export function EditPartnerScreen(): ReactNode {
     return <Sheet title="Edit partner" />;
   }
   return partner ? (
-    <PartnerForm title="Edit partner" draftKey={`partner:${partnerId}`} initialValues={partner} />
+    <PartnerForm
+      title="Edit partner"
+      draftKey={`partner:${partnerId}`}
+      initialValues={partner}
+      followsInitialValues
+    />
   ) : (
     <MissingRecordSheet title="Partner" />
   );

@@ -89,7 +89,7 @@ export function PartnerScreen(): ReactNode {
         ListEmptyComponent={
           <EmptyState
             icon={Swords}
-            title={`No rounds with ${partner.name} yet`}
+            title="No rounds together yet"
             action={{ label: 'Log a session', onPress: () => router.push('/log') }}
           />
         }

@@ -79,10 +79,11 @@ function RoundsSheet({ detail: { session, rounds } }: { detail: SessionDetail })
     setInput(round ?? EMPTY_ROUND_INPUT);
   }
 
-  async function saveRound(): Promise<void> {
+  /** Resolves to whether the round was stored. */
+  async function saveRound(): Promise<boolean> {
     const { partnerId, partnerBelt, tapsGiven, tapsReceived } = input;
     if (partnerId === null || isSaving.current) {
-      return;
+      return false;
     }
     const result = { partnerId, partnerBelt, tapsGiven, tapsReceived };
     isSaving.current = true;
@@ -94,6 +95,13 @@ function RoundsSheet({ detail: { session, rounds } }: { detail: SessionDetail })
     isSaving.current = false;
     if (isSaved) {
       selectRound(null);
+    }
+    return isSaved;
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (input.partnerId === null || (await saveRound())) {
+      goBack();
     }
   }
 
@@ -107,7 +115,7 @@ function RoundsSheet({ detail: { session, rounds } }: { detail: SessionDetail })
           <Button
             variant="secondary"
             label={editedRound ? 'Cancel' : 'Done'}
-            onPress={editedRound ? () => selectRound(null) : goBack}
+            onPress={() => (editedRound ? selectRound(null) : void saveAndClose())}
           />
           <Button
             label={editedRound ? 'Save round' : 'Add round'}

@@ -1,14 +1,24 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { listSessionRounds } from '@/db/repositories/rounds';
 import { advanceTime, press, renderApp, typeText } from '@test/render-app';
-import { addPartner, addProfile, addSession, createTestDatabase } from '@test/test-database';
+import {
+  addPartner,
+  addProfile,
+  addSession,
+  createTestDatabase,
+  type TestDatabase,
+} from '@test/test-database';
+
+let testDatabase: TestDatabase;
+let sessionId: string;
 
 beforeEach(async () => {
-  const testDatabase = await createTestDatabase();
+  testDatabase = await createTestDatabase();
   const { database } = testDatabase;
   const samId = await addPartner(database, { name: 'Sam' });
   const leoId = await addPartner(database, { name: 'Leo' });
-  const sessionId = await addSession(database, await addProfile(database), {
+  sessionId = await addSession(database, await addProfile(database), {
     pendingRounds: [
       { partnerId: samId, partnerBelt: 'blue', tapsGiven: 2, tapsReceived: 1 },
       { partnerId: leoId, partnerBelt: 'blue', tapsGiven: 0, tapsReceived: 1 },
@@ -44,6 +54,14 @@ it('adds a round with a new partner', async () => {
   await press('Increase taps received');
   await press('Add round');
   expect(listRoundLabels().at(-1)).toBe('Round 3, Marta, 0–1');
+});
+
+it('adds the round being entered on Done', async () => {
+  await press('Sam');
+  await press('Increase taps given');
+  await press('Done');
+  const rounds = await testDatabase.database.read((reader) => listSessionRounds(reader, sessionId));
+  expect(rounds[2]).toMatchObject({ partner: { name: 'Sam' }, tapsGiven: 1 });
 });
 
 it('edits a round', async () => {

@@ -4,13 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { Dialog } from '@/components/dialog/dialog';
+import { NotificationNotice } from '@/components/notification-notice';
 import { RowCard } from '@/components/sheet/card';
 import { ChoiceChip } from '@/components/sheet/choice-chip';
 import { FieldRow, ListRow } from '@/components/sheet/list-row';
-import { Notice } from '@/components/sheet/notice';
 import { SectionLabel } from '@/components/sheet/section-label';
 import { SegmentedControl } from '@/components/sheet/segmented-control';
 import { type Athlete, ATHLETES } from '@/domain/competition';
@@ -28,8 +27,6 @@ import {
   type ScoreEvent,
   setMatchDuration,
 } from '@/domain/scoreboard';
-import { usePermission } from '@/hooks/use-permission';
-import { NOTIFICATION_PERMISSION } from '@/services/notifications';
 
 import { useMatchClock } from './use-scoreboard';
 
@@ -37,23 +34,6 @@ const CLOCK_ADJUSTMENTS = [
   { icon: Minus, verb: 'Subtract', seconds: -5 },
   { icon: Plus, verb: 'Add', seconds: 5 },
 ];
-
-function BuzzerNotice(): ReactNode {
-  const { state, request } = usePermission(NOTIFICATION_PERMISSION);
-  if (state !== 'undetermined' && state !== 'denied') {
-    return null;
-  }
-  return (
-    <Notice
-      message="Without notifications, the buzzer sounds only while Matside is on screen."
-      action={
-        state === 'denied'
-          ? { label: 'Settings', onPress: () => void Linking.openSettings() }
-          : { label: 'Allow', onPress: () => void request() }
-      }
-    />
-  );
-}
 
 type MatchOptionsDialogProps = {
   scoreboard: Scoreboard;
@@ -140,7 +120,7 @@ export function MatchOptionsDialog({
           />
         </RowCard>
       )}
-      <BuzzerNotice />
+      <NotificationNotice message="Without notifications, the buzzer sounds only while Matside is on screen." />
     </Dialog>
   );
 }

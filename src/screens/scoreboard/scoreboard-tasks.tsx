@@ -1,12 +1,16 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { getClockEndTime } from '@/domain/scoreboard';
+import { SCOREBOARD } from '@/db/repositories/scoreboard';
+import { MS_PER_SECOND } from '@/domain/countdown';
+import { getClockEndTime, rebaseClock } from '@/domain/scoreboard';
 import { useServices } from '@/hooks/app-context';
-import { usePermission } from '@/hooks/use-permission';
+import { useOptimisticUpdate } from '@/hooks/use-database-query';
+import { useScheduledNotification } from '@/hooks/use-scheduled-notification';
+import { useClockValue } from '@/hooks/use-today';
+import { addForegroundListener } from '@/services/app-events';
 import { loadBeeps, playBeep } from '@/services/beeps';
 import type { LocalNotification } from '@/services/notification-types';
-import { NOTIFICATION_PERMISSION, replaceNotifications } from '@/services/notifications';
 
 import { useStoredScoreboard } from './use-scoreboard';
 
@@ -40,18 +44,36 @@ function useBuzzer(endTime: number | null | undefined): void {
   }, [endTime, getNow]);
 }
 
-function useBuzzerNotification(endTime: number | null | undefined): void {
+/** Keeps the match clock from rewinding when the device's clock is set back. */
+function useMonotonicMatchClock(isClockStarted: boolean): void {
   const { getNow } = useServices();
-  const isGranted = usePermission(NOTIFICATION_PERMISSION).state === 'granted';
+  const updateStored = useOptimisticUpdate(SCOREBOARD);
+  const saveRebasedClock = useEffectEvent((previousNow: number, now: number) => {
+    // After a failed write, the match options can still correct the clock.
+    updateStored((stored) => stored && rebaseClock(stored, previousNow, now)).catch(
+      () => undefined,
+    );
+  });
+
   useEffect(() => {
-    if (isGranted && endTime !== undefined) {
-      const isPending = endTime !== null && endTime > getNow();
-      void replaceNotifications(
-        'scoreboard:',
-        isPending ? [createBuzzerNotification(endTime)] : [],
-      );
+    if (!isClockStarted) {
+      return;
     }
-  }, [isGranted, endTime, getNow]);
+    let previousNow = getNow();
+    function checkDeviceClock(): void {
+      const now = getNow();
+      if (now < previousNow) {
+        saveRebasedClock(previousNow, now);
+      }
+      previousNow = now;
+    }
+    const interval = setInterval(checkDeviceClock, MS_PER_SECOND);
+    const removeListener = addForegroundListener(checkDeviceClock);
+    return () => {
+      clearInterval(interval);
+      removeListener();
+    };
+  }, [isClockStarted, getNow]);
 }
 
 /** Opens the scoreboard when the app starts on Home while the match clock is running. */
@@ -71,8 +93,10 @@ function useReturnToScoreboard(endTime: number | null | undefined): void {
 export function ScoreboardTasks(): null {
   const scoreboard = useStoredScoreboard();
   const endTime = scoreboard && getClockEndTime(scoreboard);
+  const hasExpired = useClockValue((now) => typeof endTime === 'number' && endTime <= now);
   useBuzzer(endTime);
-  useBuzzerNotification(endTime);
+  useScheduledNotification('scoreboard:', hasExpired ? null : endTime, createBuzzerNotification);
+  useMonotonicMatchClock(Boolean(endTime));
   useReturnToScoreboard(endTime);
   return null;
 }

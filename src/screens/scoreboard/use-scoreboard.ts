@@ -3,16 +3,13 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { SCOREBOARD } from '@/db/repositories/scoreboard';
 import type { Scoreboard } from '@/domain/scoreboard';
 import { useServices } from '@/hooks/app-context';
-import { useLocalValue } from '@/hooks/use-database-query';
-import { useProfileState } from '@/hooks/use-profiles';
+import { useProfileOwnedValue } from '@/hooks/use-profile-owned-value';
 
 const CLOCK_POLL_INTERVAL_MS = 50;
 
 /** Returns undefined until the scoreboard is read, and null with none or one of a deleted profile. */
 export function useStoredScoreboard(): Scoreboard | null | undefined {
-  const scoreboard = useLocalValue(SCOREBOARD);
-  const { profiles } = useProfileState();
-  return scoreboard && (profiles.some(({ id }) => id === scoreboard.profileId) ? scoreboard : null);
+  return useProfileOwnedValue(SCOREBOARD);
 }
 
 /** Returns `select(scoreboard, now)`, and renders again when the running clock changes it. */

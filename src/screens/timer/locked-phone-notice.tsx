@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
+import { NotificationNotice } from '@/components/notification-notice';
 import { Notice } from '@/components/sheet/notice';
 import { hasExactAlarmSetting, openExactAlarmSetting } from '@/services/notifications';
 import type { PermissionState } from '@/services/system-permission';
@@ -11,12 +11,7 @@ export const NOTIFICATIONS_OFF_MESSAGE =
 /** Says what a locked phone will miss, and links to the setting that fixes it. */
 export function LockedPhoneNotice({ permission }: { permission?: PermissionState }): ReactNode {
   if (permission === 'denied') {
-    return (
-      <Notice
-        message={NOTIFICATIONS_OFF_MESSAGE}
-        action={{ label: 'Settings', onPress: () => void Linking.openSettings() }}
-      />
-    );
+    return <NotificationNotice message={NOTIFICATIONS_OFF_MESSAGE} />;
   }
   if (permission === 'unsupported') {
     return <Notice message="The timer beeps only while Matside is on screen." />;

@@ -4,36 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { DisplayClock } from '@/components/panel/display-clock';
 import { DisplayText } from '@/components/panel/display-text';
 import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
+import { SegmentBar } from '@/components/panel/segment-bar';
 import { useIsCompactPanel } from '@/components/panel/use-panel-sizes';
-import { createRange } from '@/domain/collections';
 import { formatCountdown, toWholeMinutes } from '@/domain/countdown';
 import { formatTaps } from '@/domain/format';
 import { sumTaps } from '@/domain/records/round';
 import type { Timer } from '@/domain/timer';
 import type { Phase } from '@/domain/timer-plan';
 import { PHASE_LABELS } from '@/domain/timer-signals';
-import { type ColorName, colors, radii, spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 import { timerSizes } from '@/theme/timer';
 
 import { useEndTime } from './use-end-time';
 import { useTimerState } from './use-timer';
-
-const SEGMENTS = createRange(1, 20);
-
-function SegmentBar({ litShare, color }: { litShare: number; color: ColorName }): ReactNode {
-  const litCount = Math.ceil(litShare * SEGMENTS.length);
-  const height = useIsCompactPanel() ? timerSizes.compactSegmentHeight : timerSizes.segmentHeight;
-  return (
-    <View aria-hidden style={[styles.segments, { height }]}>
-      {SEGMENTS.map((segment) => (
-        <View
-          key={segment}
-          style={[styles.segment, segment <= litCount && { backgroundColor: colors[color] }]}
-        />
-      ))}
-    </View>
-  );
-}
 
 function formatNextPhase(phase: Phase | undefined): string {
   if (!phase) {
@@ -80,7 +63,13 @@ function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): 
         </DisplayText>
         <DisplayClock remainingMs={remainingMs} color={textColor} style={styles.clock} />
       </View>
-      <SegmentBar litShare={remainingMs / phase.durationMs} color={barColor} />
+      <View style={styles.bar}>
+        <SegmentBar
+          progress={remainingMs / phase.durationMs}
+          color={barColor}
+          height={isCompact ? timerSizes.compactSegmentHeight : timerSizes.segmentHeight}
+        />
+      </View>
       {hasTotals && (
         <View style={styles.row}>
           <DisplayText color="displaySecondary">{`Total ${toWholeMinutes(totalMs)} min`}</DisplayText>
@@ -95,7 +84,7 @@ function Countdown({ timer, hasTotals }: { timer: Timer; hasTotals: boolean }): 
   );
 }
 
-/** `children` is a `DisplayBanner`, which takes the place of the totals. */
+/** `children` is a `DisplayBanner`, which replaces the totals. */
 export function TimerDisplay({ timer, children }: PropsWithChildren<{ timer: Timer }>): ReactNode {
   return (
     <DotMatrixDisplay>
@@ -119,12 +108,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
+    padding: spacing.md,
+    paddingTop: spacing.xs,
     borderRadius: radii.field,
   },
   litFace: { backgroundColor: colors.success },
   clock: { flex: 1, width: '100%', maxHeight: timerSizes.clockMaxHeight },
-  segments: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  segment: { flex: 1, borderRadius: radii.mark, backgroundColor: colors.displayInactive },
+  bar: { paddingHorizontal: spacing.sm },
 });

@@ -9,7 +9,6 @@ import { DotMatrixDisplay } from '@/components/panel/dot-matrix-display';
 import { Button } from '@/components/sheet/button';
 import { IconButton } from '@/components/sheet/icon-button';
 import { MissingRecordSheet } from '@/components/sheet/missing-record-sheet';
-import { SectionLabel } from '@/components/sheet/section-label';
 import { goBack, Sheet } from '@/components/sheet/sheet';
 import { updateTimer } from '@/db/repositories/timer';
 import { createRange } from '@/domain/collections';
@@ -30,7 +29,7 @@ function PhaseStatus({ timer }: { timer: Timer }): ReactNode {
   const phase = phases[phaseIndex];
   return (
     <DotMatrixDisplay isOnDark style={styles.status}>
-      <DisplayText size="medium">
+      <DisplayText size="medium" style={styles.title}>
         {phase ? formatPhaseTitle(phase, timer.plan.roundCount) : 'Timer done'}
       </DisplayText>
       <DisplayClock remainingMs={remainingMs} style={styles.clock} />
@@ -81,7 +80,6 @@ function TimerRoundSheet({ timer, roundNumber }: { timer: Timer; roundNumber: nu
       }
     >
       <PhaseStatus timer={timer} />
-      <SectionLabel title="Partner and taps" />
       <RoundFields profileId={timer.profileId} input={input} onChange={setInput} />
     </Sheet>
   );
@@ -101,6 +99,13 @@ export function TimerRoundScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 0, alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-  clock: { width: '100%', height: timerSizes.sheetClockHeight },
+  status: {
+    flexGrow: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+  clock: timerSizes.sheetClock,
 });

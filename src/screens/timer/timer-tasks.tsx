@@ -1,11 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { AppState } from 'react-native';
 
 import { updateTimer } from '@/db/repositories/timer';
 import type { Timer, TimerState } from '@/domain/timer';
 import { getTimerSignal } from '@/domain/timer-signals';
 import { useDatabase, useServices } from '@/hooks/app-context';
+import { addForegroundListener } from '@/services/app-events';
 import { loadBeeps, playBeep } from '@/services/beeps';
 import { dismissNotifications, replaceNotifications } from '@/services/notifications';
 
@@ -60,12 +60,7 @@ function useNotificationSchedule(timer: Timer, { phaseIndex }: TimerState): void
 
   useEffect(() => {
     scheduleNotifications();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        scheduleNotifications();
-      }
-    });
-    return () => subscription.remove();
+    return addForegroundListener(() => scheduleNotifications());
   }, [timer.events.length, timer.clock.offsetMs, phaseIndex]);
 }
 

@@ -7,15 +7,12 @@ import { TIMER } from '@/db/repositories/timer';
 import { MS_PER_SECOND } from '@/domain/countdown';
 import { advanceTimer, getTimerState, type Timer, type TimerState } from '@/domain/timer';
 import { useServices } from '@/hooks/app-context';
-import { useLocalValue } from '@/hooks/use-database-query';
-import { useProfileState } from '@/hooks/use-profiles';
+import { useProfileOwnedValue } from '@/hooks/use-profile-owned-value';
 import { useWrite } from '@/hooks/use-write';
 
 /** Returns undefined until it is read, and null with no timer or one of a deleted profile. */
 export function useTimer(): Timer | null | undefined {
-  const timer = useLocalValue(TIMER);
-  const { profiles } = useProfileState();
-  return timer && (profiles.some(({ id }) => id === timer.profileId) ? timer : null);
+  return useProfileOwnedValue(TIMER);
 }
 
 export function getTimerRoute({ status }: TimerState): '/timer/log' | '/timer/running' {
