@@ -16,7 +16,9 @@ import { openBackup } from '@/services/backup/open-backup';
 import { previewRestore } from '@/services/backup/preview-restore';
 import { restoreBackup, type RestoreOptions } from '@/services/backup/restore-backup';
 import { openMediaFiles, writeBackup } from '@/services/backup/write-backup';
+import type { DocumentExport } from '@/services/export/export-plan';
 import { writeSessionsCsv } from '@/services/export/write-csv';
+import { paperSizes } from '@/theme/document';
 
 import { TEST_NOW } from './test-database';
 
@@ -95,6 +97,22 @@ export function exportCsvBytes(
 ): Promise<Buffer> {
   const range = { profileId, ...ALL_DATES };
   return collectBytes((write) => writeSessionsCsv(write, { database, range, reportProgress }));
+}
+
+/** Returns a request for the profile's whole log, on a device with no photos. */
+export function createDocumentExport(database: Database, profileId: string): DocumentExport {
+  return {
+    database,
+    range: { profileId, ...ALL_DATES },
+    hasSessions: true,
+    hasNotes: true,
+    profileName: 'Alex',
+    baseName: 'log',
+    paperSize: paperSizes.a4,
+    uses24HourClock: true,
+    loadPhoto: async () => null,
+    reportProgress: ignoreProgress,
+  };
 }
 
 type CsvOptions = PreviewProgress & {

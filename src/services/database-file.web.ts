@@ -1,4 +1,5 @@
 import { DATABASE_FILE_NAME } from './expo-sqlite-connection';
+import { shareFile } from './share-file';
 
 const STORAGE_DIRECTORY_NAME = 'expo-sqlite';
 /** expo-sqlite keeps each database in a pool file, after a header that starts with its path. */
@@ -12,11 +13,10 @@ export async function shareDatabaseFile(): Promise<void> {
     const file = await (handle as FileSystemFileHandle).getFile();
     const header = await file.slice(0, POOL_HEADER_BYTES).text();
     if (header.includes(`${DATABASE_FILE_NAME}\0`)) {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(file.slice(POOL_HEADER_BYTES));
-      link.download = DATABASE_FILE_NAME;
-      link.click();
-      return;
+      return shareFile(URL.createObjectURL(file.slice(POOL_HEADER_BYTES)), {
+        fileName: DATABASE_FILE_NAME,
+        mimeType: 'application/vnd.sqlite3',
+      });
     }
   }
   throw new Error(`No pool file in ${STORAGE_DIRECTORY_NAME} holds ${DATABASE_FILE_NAME}`);

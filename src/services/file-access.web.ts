@@ -8,8 +8,11 @@ export function openBlob(blob: Blob): ByteSource {
   };
 }
 
-/** Opens a `blob:` or `data:` URI, such as one that a picker returned. */
+/** Opens a URI that a picker or the media store returned. */
 export async function openFile(uri: string): Promise<ByteSource> {
   const response = await fetch(uri);
+  if (!response.ok) {
+    throw new Error(`The request for a file failed with HTTP status ${response.status}`);
+  }
   return openBlob(await response.blob());
 }

@@ -16,18 +16,33 @@ function getMediaFile(key: string): File {
   return new File(getMediaDirectory(), mediaKeySchema.parse(key));
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 /** Fills a file in the cache, which the system clears after a kill, and moves it into place. */
-async function createMediaFile(key: string, fill: (file: File) => Promise<void>): Promise<void> {
+async function createMediaFile(key: string, fill: (file: File) => Promise<unknown>): Promise<void> {
   const destination = getMediaFile(key);
   const partialFile = new File(Paths.cache, `${key}.partial`);
-  await fill(partialFile);
+  try {
+    await fill(partialFile);
+  } catch (error) {
+    deleteFile(partialFile);
+    throw error;
+  }
   getMediaDirectory().create({ idempotent: true });
   await partialFile.move(destination, { overwrite: true });
 }
 
-/** Copies the picked file at `sourceUri` natively, without reading it into memory. */
+/** Copies or downloads the file at `sourceUri` natively, without reading it into memory. */
 export function copyMediaFile(key: string, sourceUri: string): Promise<void> {
-  return createMediaFile(key, (file) => new File(sourceUri).copy(file, { overwrite: true }));
+  return createMediaFile(key, (file) =>
+    /^https?:/.test(sourceUri)
+      ? File.downloadFileAsync(sourceUri, file, { idempotent: true })
+      : new File(sourceUri).copy(file, { overwrite: true }),
+  );
 }
 
 export function writeMediaFile(key: string, produce: ByteProducer): Promise<void> {
@@ -52,10 +67,7 @@ export async function openMediaFile(key: string): Promise<ByteSource | null> {
 
 /** Does nothing when the file is absent. */
 export async function deleteMediaFile(key: string): Promise<void> {
-  const file = getMediaFile(key);
-  if (file.exists) {
-    file.delete();
-  }
+  deleteFile(getMediaFile(key));
 }
 
 export async function listMediaKeys(): Promise<string[]> {

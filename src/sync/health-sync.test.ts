@@ -118,6 +118,15 @@ describe('writing sessions', () => {
     expect(store.listSavedWorkouts()).toMatchObject([{ endsAt: getTime(10, 19, 15) }]);
   });
 
+  test('an edit that is saved while the workout is being written is not missed', async () => {
+    const id = await addSession(context.database, profileId, { date: '2027-01-09' });
+    const saveWorkout = jest.spyOn(store, 'saveWorkout');
+    saveWorkout.mockImplementationOnce(() => editSession(id, { date: '2026-01-09' }));
+    await runSync();
+    await runSync();
+    expect(saveWorkout.mock.lastCall?.[0].startsAt).toBe(new Date(2026, 0, 9, 18, 30).getTime());
+  });
+
   test('editing the notes writes nothing', async () => {
     const sessionId = await addSession(context.database, profileId);
     await runSync();

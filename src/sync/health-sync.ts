@@ -1,6 +1,7 @@
 import type { Database, Reader } from '@/db/database';
 import { setLocalValue } from '@/db/local-values';
 import {
+  clearDirtyFlags,
   HEALTH_LINK,
   listObsoleteWorkouts,
   listSessionsWithoutHeartRate,
@@ -105,6 +106,7 @@ export async function syncHealthStore(context: HealthContext): Promise<void> {
     await processEach([deleteWorkouts, writeWorkouts, attachLateHeartRates], (runStep) =>
       runStep(context),
     );
+    await context.database.write(clearDirtyFlags, { isSilent: true });
   }
 }
 

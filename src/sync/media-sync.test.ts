@@ -2,11 +2,13 @@ import { setAccount } from '@/db/account';
 import { loadDraftStore } from '@/db/draft-store';
 import { deleteRecords, restoreRecords, saveRecord } from '@/db/records';
 import { createNote } from '@/domain/note-content';
+import { ignoreProgress } from '@/domain/task-progress';
 import type { MediaStore } from '@/services/media-store';
 import { createTestDatabase, grantPro, type TestDatabase } from '@test/test-database';
 
 import {
   deleteUnusedMedia,
+  downloadMedia,
   eraseLocalMedia,
   MEDIA_GRACE_PERIOD_MS,
   type RemoteMedia,
@@ -18,6 +20,7 @@ const mockLocalKeys = new Set<string>();
 jest.mock('@/services/media-files', () => ({
   listMediaKeys: async () => [...mockLocalKeys],
   getMediaUri: async (key: string) => (mockLocalKeys.has(key) ? `file:///media/${key}` : null),
+  copyMediaFile: async (key: string) => void mockLocalKeys.add(key),
   deleteMediaFile: async (key: string) => void mockLocalKeys.delete(key),
 }));
 
@@ -111,6 +114,36 @@ describe('uploads', () => {
     await signIn('sam');
     await uploadPendingMedia(context.database, { store, uid: 'sam' });
     expect([...remoteKeys]).toEqual(['alex/a.jpg', 'sam/a.jpg']);
+  });
+});
+
+describe('downloads', () => {
+  const keys = ['a.jpg', 'b.jpg'];
+
+  beforeEach(async () => {
+    await saveNote('synced', keys);
+    keys.forEach((key) => remoteKeys.add(`alex/${key}`));
+  });
+
+  test('a downloaded file is not uploaded again', async () => {
+    await downloadMedia(context.database, remote, keys, ignoreProgress);
+    await uploadPendingMedia(context.database, remote);
+    expect([...mockLocalKeys]).toEqual(keys);
+    expect(put).not.toHaveBeenCalled();
+  });
+
+  test('a failed download does not stop the next file', async () => {
+    jest.spyOn(store, 'get').mockRejectedValueOnce(new Error('offline'));
+    await downloadMedia(context.database, remote, keys, ignoreProgress);
+    expect([...mockLocalKeys]).toEqual(['b.jpg']);
+  });
+
+  test('cancelling rejects and downloads nothing more', async () => {
+    const cancel = (): Promise<void> => Promise.reject(new Error('cancelled'));
+    await expect(downloadMedia(context.database, remote, keys, cancel)).rejects.toThrow(
+      'cancelled',
+    );
+    expect([...mockLocalKeys]).toEqual([]);
   });
 });
 

@@ -9,14 +9,15 @@ import {
   trackMediaKeys,
   updateMediaUsage,
 } from '@/db/repositories/media';
-import { deleteMediaFile, getMediaUri, listMediaKeys } from '@/services/media-files';
+import type { ReportProgress } from '@/domain/task-progress';
+import { copyMediaFile, deleteMediaFile, getMediaUri, listMediaKeys } from '@/services/media-files';
 import { getRemoteKey, type MediaStore } from '@/services/media-store';
 import { processEach } from '@/services/process-each';
 
 /** How long an unused file stays, for Undo, an unsaved edit or a restore that is under way. */
 export const MEDIA_GRACE_PERIOD_MS = 24 * 60 * 60_000;
 
-/** The store and the account whose records this device is up to date with. */
+/** The store, and the account whose files in it are read and written. */
 export type RemoteMedia = { store: MediaStore; uid: string };
 
 /** Uploads each file that a record refers to, that is on this device and that it has not sent. */
@@ -38,6 +39,34 @@ export async function uploadPendingMedia(
       }
     },
   );
+}
+
+/** Returns those of `keys` that this device has no file for, each once. */
+export async function listAbsentMediaKeys(keys: readonly string[]): Promise<string[]> {
+  const localKeys = new Set(keys.length > 0 ? await listMediaKeys() : []);
+  return [...new Set(keys)].filter((key) => !localKeys.has(key));
+}
+
+/**
+ * Copies the files `keys` from the store to this device. A file that the store lacks or fails to
+ * deliver stays absent: only a rejection of `reportProgress` rejects.
+ */
+export async function downloadMedia(
+  database: Database,
+  { store, uid }: RemoteMedia,
+  keys: readonly string[],
+  reportProgress: ReportProgress,
+): Promise<void> {
+  await processEach([...keys.entries()], async ([index, key]) => {
+    await reportProgress(index / keys.length);
+    const uri = await store.get(getRemoteKey(uid, key));
+    if (uri !== null) {
+      // Marked first, so that the upload pass does not send the file back.
+      await database.write((transaction) => markMediaUploaded(transaction, key, uid));
+      await copyMediaFile(key, uri);
+    }
+  }).catch(() => undefined);
+  await reportProgress(1);
 }
 
 /** Tracks the files that no record ever referred to, such as a copy that a kill interrupted. */

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import {
   parseRecord,
@@ -10,7 +10,6 @@ import {
 import type { Reader } from '../database';
 import { getRecordTable } from '../record-versions';
 import { tombstones } from '../schema/changes';
-import { notes, videoLinks } from '../schema/records';
 
 export type VersionPageOptions = { type: RecordType; afterId: string; limit: number };
 
@@ -59,21 +58,4 @@ export async function countLiveRecords({ orm }: Reader): Promise<RecordCounts> {
 export async function countVersions(reader: Reader): Promise<number> {
   const liveCounts = Object.values(await countLiveRecords(reader));
   return liveCounts.reduce((total, count) => total + count, await reader.orm.$count(tombstones));
-}
-
-export type ReferencedMediaKeys = { photoKeys: string[]; clipKeys: string[] };
-
-export async function listReferencedMediaKeys({ orm }: Reader): Promise<ReferencedMediaKeys> {
-  const noteRows = await orm
-    .select({ keys: notes.photoKeys })
-    .from(notes)
-    .where(sql`${notes.photoKeys} <> '[]'`);
-  const clipRows = await orm
-    .selectDistinct({ key: videoLinks.mediaKey })
-    .from(videoLinks)
-    .where(isNotNull(videoLinks.mediaKey));
-  return {
-    photoKeys: [...new Set(noteRows.flatMap(({ keys }) => keys))],
-    clipKeys: clipRows.flatMap(({ key }) => key ?? []),
-  };
 }

@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, exists, gte, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { addLocalDays, type LocalDate, toLocalDate } from '@/domain/local-date';
@@ -26,7 +26,7 @@ import { sessions } from '../schema/records';
 /** Absent while the user has the link off. `refused` is off, with an explanation. */
 export const HEALTH_LINK = defineLocalValue('healthLink', z.enum(['on', 'refused']));
 
-export type WrittenWorkout = typeof writtenWorkouts.$inferSelect;
+export type WrittenWorkout = Omit<typeof writtenWorkouts.$inferSelect, 'isDirty'>;
 
 const SESSION_COLUMNS = {
   id: sessions.id,
@@ -44,24 +44,33 @@ export type UnwrittenSession = Pick<Session, keyof typeof SESSION_COLUMNS> & {
   fingerprint: string;
 };
 
+const IS_DIRTY = eq(writtenWorkouts.isDirty, true);
+const IS_WORKOUT_OF_SESSION = eq(writtenWorkouts.sessionId, sessions.id);
+
 /** Returns the sessions from `firstDate` on that have no workout, and any whose workout is stale. */
 export async function listUnwrittenSessions(
   { orm }: Reader,
   profileId: string,
   firstDate: LocalDate,
 ): Promise<UnwrittenSession[]> {
-  return orm
-    .select({ ...SESSION_COLUMNS, fingerprint: SESSION_FINGERPRINT })
+  const columns = { ...SESSION_COLUMNS, fingerprint: SESSION_FINGERPRINT };
+  const isUnwritten = and(
+    eq(sessions.profileId, profileId),
+    isNull(sessions.healthWorkoutId),
+    sql`${writtenWorkouts.fingerprint} is not ${SESSION_FINGERPRINT}`,
+  );
+  // `cross join` makes SQLite start from the dirty rows and not from the profile's sessions.
+  const olderSessions = await orm
+    .select(columns)
+    .from(writtenWorkouts)
+    .crossJoin(sessions)
+    .where(and(IS_DIRTY, IS_WORKOUT_OF_SESSION, lt(sessions.date, firstDate), isUnwritten));
+  const recentSessions = await orm
+    .select(columns)
     .from(sessions)
-    .leftJoin(writtenWorkouts, eq(writtenWorkouts.sessionId, sessions.id))
-    .where(
-      and(
-        eq(sessions.profileId, profileId),
-        isNull(sessions.healthWorkoutId),
-        sql`(${writtenWorkouts.sessionId} is not null or ${sessions.date} >= ${firstDate})`,
-        sql`${writtenWorkouts.fingerprint} is not ${SESSION_FINGERPRINT}`,
-      ),
-    );
+    .leftJoin(writtenWorkouts, IS_WORKOUT_OF_SESSION)
+    .where(and(gte(sessions.date, firstDate), isUnwritten));
+  return [...olderSessions, ...recentSessions];
 }
 
 /**
@@ -69,30 +78,49 @@ export async function listUnwrittenSessions(
  * that left with no tombstone, as when an account's log replaces this one, keeps its workout.
  */
 export function listObsoleteWorkouts({ orm }: Reader): Promise<WrittenWorkout[]> {
-  const deletedIds = orm
-    .select({ id: tombstones.recordId })
+  const tombstone = orm
+    .select()
     .from(tombstones)
-    .where(eq(tombstones.recordType, 'sessions'));
-  const attachedIds = orm
-    .select({ id: sessions.id })
+    .where(
+      and(
+        eq(tombstones.recordType, 'sessions'),
+        eq(tombstones.recordId, writtenWorkouts.sessionId),
+      ),
+    );
+  const attachedSession = orm
+    .select()
     .from(sessions)
-    .where(isNotNull(sessions.healthWorkoutId));
+    .where(and(IS_WORKOUT_OF_SESSION, isNotNull(sessions.healthWorkoutId)));
   return orm
     .select()
     .from(writtenWorkouts)
     .where(
       and(
+        IS_DIRTY,
         isNotNull(writtenWorkouts.fingerprint),
-        sql`(${writtenWorkouts.sessionId} in ${deletedIds} or ${writtenWorkouts.sessionId} in ${attachedIds})`,
+        or(exists(tombstone), exists(attachedSession)),
       ),
     );
 }
 
+/** Stores the row as dirty, because its session can change while the health store is written. */
 export function storeWrittenWorkout(
   transaction: Transaction,
   workout: WrittenWorkout,
 ): Promise<void> {
-  return insertRows(transaction, writtenWorkouts, [workout], 'replace');
+  return insertRows(transaction, writtenWorkouts, [{ ...workout, isDirty: true }], 'replace');
+}
+
+/** Clears `isDirty` on each workout that matches its session, or that is deleted and not needed. */
+export async function clearDirtyFlags({ orm }: Transaction): Promise<void> {
+  const expectedFingerprint = orm
+    .select({ fingerprint: SESSION_FINGERPRINT })
+    .from(sessions)
+    .where(and(IS_WORKOUT_OF_SESSION, isNull(sessions.healthWorkoutId)));
+  await orm
+    .update(writtenWorkouts)
+    .set({ isDirty: false })
+    .where(and(IS_DIRTY, sql`${writtenWorkouts.fingerprint} is ${expectedFingerprint}`));
 }
 
 export function listSessionsWithoutHeartRate(

@@ -1,16 +1,30 @@
-import { and, eq, isNotNull, isNull, lte, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, type SQL, sql } from 'drizzle-orm';
 
-import { buildInCondition, insertRows } from '../bulk-sql';
+import { insertRows } from '../bulk-sql';
 import type { Reader, Transaction } from '../database';
-import { listReferencedMediaKeys } from './backup';
 import { drafts } from '../schema/local';
 import { mediaStates } from '../schema/media';
+import { notes, videoLinks } from '../schema/records';
 
 export type MediaState = typeof mediaStates.$inferSelect;
 
-async function listRecordMediaKeys(reader: Reader): Promise<string[]> {
-  const { photoKeys, clipKeys } = await listReferencedMediaKeys(reader);
-  return [...photoKeys, ...clipKeys];
+// Subqueries with one column, `key`. They run after every write, so the keys stay inside SQLite.
+const PHOTO_KEYS = sql`select photo.value as key from ${notes}, json_each(${notes.photoKeys}) as photo where ${notes.photoKeys} <> '[]'`;
+const CLIP_KEYS = sql`select ${videoLinks.mediaKey} as key from ${videoLinks} where ${isNotNull(videoLinks.mediaKey)}`;
+const RECORD_KEYS = sql`${PHOTO_KEYS} union all ${CLIP_KEYS}`;
+
+async function listDistinctKeys({ orm }: Reader, keyQuery: SQL): Promise<string[]> {
+  const rows = await orm.values<[string]>(sql`select distinct key from (${keyQuery})`);
+  return rows.map(([key]) => key);
+}
+
+export type ReferencedMediaKeys = { photoKeys: string[]; clipKeys: string[] };
+
+export async function listReferencedMediaKeys(reader: Reader): Promise<ReferencedMediaKeys> {
+  return {
+    photoKeys: await listDistinctKeys(reader, PHOTO_KEYS),
+    clipKeys: await listDistinctKeys(reader, CLIP_KEYS),
+  };
 }
 
 /** Starts tracking each of `keys` that is not tracked yet. */
@@ -20,12 +34,10 @@ export function trackMediaKeys(transaction: Transaction, keys: readonly string[]
 }
 
 /** Sets `unusedSince` on the files that no record or draft refers to, and clears it on the rest. */
-export async function updateMediaUsage(transaction: Transaction): Promise<void> {
-  const { orm, now } = transaction;
-  const recordKeys = await listRecordMediaKeys(transaction);
-  await trackMediaKeys(transaction, recordKeys);
+export async function updateMediaUsage({ orm, now }: Transaction): Promise<void> {
+  await orm.run(sql`insert or ignore into ${mediaStates} (key) ${RECORD_KEYS}`);
   const isInDraft = sql`exists (select 1 from ${drafts} where instr(${drafts.values}, ${mediaStates.key}) > 0)`;
-  const isUsed = sql`(${buildInCondition(mediaStates.key, recordKeys)} or ${isInDraft})`;
+  const isUsed = sql`(${mediaStates.key} in (${RECORD_KEYS}) or ${isInDraft})`;
   await orm
     .update(mediaStates)
     .set({ unusedSince: null })
@@ -45,13 +57,12 @@ export async function deleteMediaState({ orm }: Transaction, key: string): Promi
 }
 
 /** Returns the keys in records that this device has not uploaded for `uid`, photos first. */
-export async function listUnsentMediaKeys(reader: Reader, uid: string): Promise<string[]> {
-  const rows = await reader.orm
-    .select({ key: mediaStates.key })
-    .from(mediaStates)
-    .where(eq(mediaStates.uploadedUid, uid));
-  const uploadedKeys = new Set(rows.map(({ key }) => key));
-  return (await listRecordMediaKeys(reader)).filter((key) => !uploadedKeys.has(key));
+export function listUnsentMediaKeys(reader: Reader, uid: string): Promise<string[]> {
+  const isUploaded = sql`exists (select 1 from ${mediaStates} where ${mediaStates.key} = record.key and ${mediaStates.uploadedUid} = ${uid})`;
+  return listDistinctKeys(
+    reader,
+    sql`select key from (${RECORD_KEYS}) as record where not ${isUploaded}`,
+  );
 }
 
 export function markMediaUploaded(

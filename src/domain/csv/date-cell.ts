@@ -109,7 +109,7 @@ function countReadings({ dateByOrder }: Pick<DateCell, 'dateByOrder'>): number {
 }
 
 /** Infers the order of day, month and year from all the cells of a date column. */
-export function analyseDateOrder(cells: readonly string[]): DateOrderAnalysis {
+export function analyzeDateOrder(cells: readonly string[]): DateOrderAnalysis {
   let possibleOrders: readonly DateOrder[] = DATE_ORDERS;
   let example: DateOrderAnalysis['example'] = null;
   for (const text of new Set(cells)) {

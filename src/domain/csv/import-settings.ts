@@ -6,7 +6,7 @@ import {
   normalizeHeader,
 } from './columns';
 import type { CsvTable } from './csv-file';
-import { analyseDateOrder, type DateOrder, type DateOrderAnalysis, isDateCell } from './date-cell';
+import { analyzeDateOrder, type DateOrder, type DateOrderAnalysis, isDateCell } from './date-cell';
 import { type EffortScale, parseDuration, parseNumber } from './value-cells';
 import { MAX_EFFORT } from '../records/session';
 
@@ -38,7 +38,7 @@ function inferDateOrder(
   table: CsvTable,
   { date }: ColumnMapping,
 ): Pick<ImportSettings, 'dateOrder' | 'dateExample'> {
-  const { order, example } = analyseDateOrder(listColumnCells(table, date));
+  const { order, example } = analyzeDateOrder(listColumnCells(table, date));
   return { dateOrder: order, dateExample: example };
 }
 

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactNode, useState } from 'react';
@@ -13,8 +13,9 @@ import { SwitchRow } from '@/components/sheet/switch-row';
 import { TaskProgressBar } from '@/components/sheet/task-progress-bar';
 import { LAST_BACKUP_AT } from '@/db/last-backup';
 import { setLocalValue } from '@/db/local-values';
-import { countLiveRecords, listReferencedMediaKeys } from '@/db/repositories/backup';
-import { formatCount } from '@/domain/format';
+import { countLiveRecords } from '@/db/repositories/backup';
+import { listReferencedMediaKeys } from '@/db/repositories/media';
+import { formatCount, formatNumber } from '@/domain/format';
 import { toLocalDate } from '@/domain/local-date';
 import { formatMegabytes } from '@/domain/media';
 import type { ReportProgress } from '@/domain/task-progress';
@@ -22,11 +23,14 @@ import { useDatabase, useServices } from '@/hooks/app-context';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useLastBackupLabel } from '@/hooks/use-last-backup-label';
 import { useLongTask } from '@/hooks/use-long-task';
+import { useMediaTask, useRemoteMedia } from '@/screens/media/use-media-task';
 import { openMediaFiles, sumFileSizes, writeBackup } from '@/services/backup/write-backup';
 import * as media from '@/services/media-files';
 import { shareBytes } from '@/services/share-file';
 
 import { RecordCountsCard } from './record-counts-card';
+
+const MEDIA_FILES_QUERY_KEY = 'backupMediaFiles';
 
 type MediaSwitchProps = {
   label: string;
@@ -37,16 +41,17 @@ type MediaSwitchProps = {
 
 function MediaSwitch({ keys, ...switchProps }: MediaSwitchProps): ReactNode {
   const { data: files } = useQuery({
-    queryKey: ['backupMediaFiles', keys],
+    queryKey: [MEDIA_FILES_QUERY_KEY, keys],
     queryFn: () => openMediaFiles(media, keys),
     networkMode: 'always',
     gcTime: 0,
   });
-  const remoteCount = keys.length - (files?.length ?? 0);
+  const absentLabel = useRemoteMedia() ? 'more to download' : 'on another device, left out';
+  const absentCount = keys.length - (files?.length ?? 0);
   const subtitle =
     files &&
     `${formatCount(files.length, 'file')}, ${formatMegabytes(sumFileSizes(files))}` +
-      (remoteCount > 0 ? `. ${remoteCount} on another device` : '');
+      (absentCount > 0 ? `. ${formatNumber(absentCount)} ${absentLabel}` : '');
   return <SwitchRow {...switchProps} subtitle={subtitle} />;
 }
 
@@ -54,22 +59,29 @@ export function BackupScreen(): ReactNode {
   const database = useDatabase();
   const { getNow } = useServices();
   const task = useLongTask('backup');
+  const runMediaTask = useMediaTask();
+  const queryClient = useQueryClient();
   const lastBackupLabel = useLastBackupLabel();
   const recordCounts = useDatabaseQuery(['liveRecordCounts'], countLiveRecords);
   const mediaKeys = useDatabaseQuery(['referencedMediaKeys'], listReferencedMediaKeys);
   const [hasPhotos, setHasPhotos] = useState(true);
   const [hasClips, setHasClips] = useState(true);
 
-  async function saveBackup(reportProgress: ReportProgress): Promise<void> {
+  async function shareBackup(keys: string[], reportProgress: ReportProgress): Promise<void> {
     const now = getNow();
-    const { photoKeys, clipKeys } = await database.read(listReferencedMediaKeys);
-    const keys = [...(hasPhotos ? photoKeys : []), ...(hasClips ? clipKeys : [])];
     const mediaFiles = await openMediaFiles(media, keys);
     await shareBytes((write) => writeBackup(write, { database, mediaFiles, now, reportProgress }), {
       fileName: `matside-backup-${toLocalDate(now)}.zip`,
       mimeType: 'application/zip',
     });
     await database.write((transaction) => setLocalValue(transaction, LAST_BACKUP_AT, now));
+  }
+
+  async function saveBackup(reportProgress: ReportProgress): Promise<void> {
+    const { photoKeys, clipKeys } = await database.read(listReferencedMediaKeys);
+    const keys = [...(hasPhotos ? photoKeys : []), ...(hasClips ? clipKeys : [])];
+    await runMediaTask(keys, reportProgress, (report) => shareBackup(keys, report));
+    await queryClient.invalidateQueries({ queryKey: [MEDIA_FILES_QUERY_KEY] });
   }
 
   if (!recordCounts || !mediaKeys || !lastBackupLabel) {

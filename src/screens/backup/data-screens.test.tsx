@@ -4,7 +4,13 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { getMediaUri } from '@/services/media-files';
+import { setAccount } from '@/db/account';
+import { saveRecord } from '@/db/records';
+import { createNote } from '@/domain/note-content';
+import { openBackup } from '@/services/backup/open-backup';
+import { openFile } from '@/services/file-access';
+import { deleteMediaFile, getMediaUri } from '@/services/media-files';
+import type { MediaStore } from '@/services/media-store';
 import { createBackupBytes, createMemoryMedia } from '@test/data-files';
 import { press, renderApp } from '@test/render-app';
 import {
@@ -118,6 +124,40 @@ describe('backup', () => {
     await press('Save a backup');
     expect(await screen.findByText(/out of storage/)).toBeVisible();
     expect(screen.getByText('Never')).toBeVisible();
+  });
+});
+
+describe('a photo that only the media store holds', () => {
+  async function saveBackup(get: MediaStore['get']): Promise<void> {
+    const mediaStore = { get, put: jest.fn(), delete: jest.fn() };
+    await renderApp(testDatabase, { url: '/backup', services: { mediaStore } });
+    await press('Save a backup');
+  }
+
+  beforeEach(async () => {
+    const { database } = testDatabase;
+    const profileId = await addProfile(database);
+    const note = createNote({ id: 'note', profileId, date: '2027-01-10', techniqueKey: null });
+    await database.write((transaction) =>
+      setAccount(transaction, { uid: 'alex', email: 'alex@example.com' }),
+    );
+    await grantPro(database);
+    await database.write((transaction) =>
+      saveRecord(transaction, 'notes', { ...note, photoKeys: ['photo.jpg'] }),
+    );
+  });
+
+  afterEach(() => deleteMediaFile('photo.jpg'));
+
+  it('is downloaded into the backup', async () => {
+    await saveBackup(async () => createCacheFile('stored.jpg', 'photo bytes').uri);
+    const { mediaEntries } = await openBackup(await openFile(getSharedFile().uri));
+    expect(mediaEntries).toMatchObject([{ key: 'photo.jpg', size: 11 }]);
+  });
+
+  it('is reported as left out when the store is unreachable', async () => {
+    await saveBackup(() => Promise.reject(new Error('offline')));
+    expect(await screen.findByText(/^Saved without 1 photo or clip/)).toBeVisible();
   });
 });
 

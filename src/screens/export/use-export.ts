@@ -1,11 +1,13 @@
 import { useLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
+import { listNotesInRange } from '@/db/repositories/export';
 import { normalizeSearchText } from '@/domain/search';
 import { useDatabase } from '@/hooks/app-context';
 import { use24HourClock } from '@/hooks/use-24-hour-clock';
 import { useActiveProfile } from '@/hooks/use-profiles';
 import { useToday } from '@/hooks/use-today';
+import { useMediaTask } from '@/screens/media/use-media-task';
 import { createDocumentFile, WORD_FORMAT } from '@/services/export/document-file';
 import type { DocumentExport, ExportParts } from '@/services/export/export-plan';
 import { loadPhoto } from '@/services/export/load-photo';
@@ -45,20 +47,29 @@ type ExportChoices = ExportParts &
 export function useExport(): (choices: ExportChoices) => Promise<void> {
   const database = useDatabase();
   const { name } = useActiveProfile();
+  const runMediaTask = useMediaTask();
   const today = useToday();
   const uses24HourClock = use24HourClock();
   const [locale] = useLocales();
   const usesLetterPaper = LETTER_PAPER_REGIONS.includes(locale?.regionCode ?? '');
   const nameWords = normalizeSearchText(name).match(/[a-z0-9]+/g) ?? [];
 
-  return ({ format, ...choices }) =>
-    SHARE_FUNCTIONS[format]({
-      ...choices,
-      database,
-      profileName: name,
-      baseName: ['matside', ...nameWords, today].join('-'),
-      paperSize: usesLetterPaper ? paperSizes.letter : paperSizes.a4,
-      uses24HourClock,
-      loadPhoto,
-    });
+  return async ({ format, ...choices }) => {
+    const notes = choices.hasNotes
+      ? await database.read((reader) => listNotesInRange(reader, choices.range))
+      : [];
+    const photoKeys = notes.flatMap((note) => note.photoKeys);
+    await runMediaTask(photoKeys, choices.reportProgress, (reportProgress) =>
+      SHARE_FUNCTIONS[format]({
+        ...choices,
+        reportProgress,
+        database,
+        profileName: name,
+        baseName: ['matside', ...nameWords, today].join('-'),
+        paperSize: usesLetterPaper ? paperSizes.letter : paperSizes.a4,
+        uses24HourClock,
+        loadPhoto,
+      }),
+    );
+  };
 }

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Shield from 'lucide-react-native/icons/shield';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Watch from 'lucide-react-native/icons/watch';
 import { type ReactNode, useState } from 'react';
@@ -155,6 +157,9 @@ function HealthSheet({ store, profileId, linkState }: HealthSheetProps): ReactNo
           <FeatureSummary />
         </>
       )}
+      <RowCard>
+        <ListRow title="Privacy" icon={Shield} onPress={() => router.navigate('/privacy')} />
+      </RowCard>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 
-import { useDatabase, useServices } from '@/hooks/app-context';
-import { useAccount } from '@/hooks/use-account';
+import { useDatabase } from '@/hooks/app-context';
 import { useBackgroundTask } from '@/hooks/use-background-task';
 import { useSyncRunner } from '@/hooks/use-sync';
 import {
@@ -11,19 +10,19 @@ import {
   uploadPendingMedia,
 } from '@/sync/media-sync';
 
+import { useRemoteMedia } from './use-media-task';
+
 /** Uploads photos and clips, and deletes the unused ones. */
 export function MediaTasks(): ReactNode {
   const database = useDatabase();
-  const { mediaStore } = useServices();
-  const account = useAccount();
+  const remoteMedia = useRemoteMedia();
   const syncRunner = useSyncRunner();
   const hasTrackedLocalMedia = useRef(false);
 
   // `idle` means that the log belongs to the account, the subscription is active, and no record
   // that refers to a file is still to be downloaded.
   function getRemoteMedia(): RemoteMedia | null {
-    const isSynced = syncRunner.getStatus().phase === 'idle';
-    return mediaStore && account && isSynced ? { store: mediaStore, uid: account.uid } : null;
+    return syncRunner.getStatus().phase === 'idle' ? remoteMedia : null;
   }
 
   useBackgroundTask(async () => {

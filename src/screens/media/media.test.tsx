@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Linking } from 'react-native';
 
 import { getRecord, saveRecord } from '@/db/records';
 import { AUTOSAVE_DELAY_MS } from '@/screens/notebook/note-autosave';
@@ -92,6 +93,16 @@ describe('videos', () => {
     expect(screen.getByTestId('web-view').props.source.uri).toMatch(
       /^https:\/\/player\.vimeo\.com\/video\/76979871\?.*#t=65s$/,
     );
+  });
+
+  test('a request that leaves the player opens in the browser when `isTopFrame` is absent', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderApp(context, { url });
+    await addLink('https://vimeo.com/76979871');
+    await press('Play Vimeo');
+    const { onShouldStartLoadWithRequest } = screen.getByTestId('web-view').props;
+    expect(onShouldStartLoadWithRequest({ url: 'https://vimeo.com/join' })).toBe(false);
+    expect(openUrl).toHaveBeenCalledWith('https://vimeo.com/join');
   });
 
   test('the YouTube player is a local page', async () => {

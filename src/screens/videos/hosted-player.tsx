@@ -17,7 +17,8 @@ const LOAD_TIMEOUT_MS = 20_000;
 
 /** Keeps the web view on `origin`, and hands a link that leaves it to the system. */
 function shouldLoadRequest({ url, isTopFrame }: ShouldStartLoadRequest, origin: string): boolean {
-  if (!isTopFrame || url === 'about:blank' || `${url}/`.startsWith(`${origin}/`)) {
+  // Android omits `isTopFrame`, and reports only the top frame's HTTP requests.
+  if (isTopFrame === false || url === 'about:blank' || `${url}/`.startsWith(`${origin}/`)) {
     return true;
   }
   if (url.startsWith('https://')) {

@@ -3,12 +3,10 @@ import Papa from 'papaparse';
 
 import type { Database } from '@/db/database';
 import { deleteRecords, saveRecord } from '@/db/records';
-import { ALL_DATES } from '@/db/repositories/export';
 import { createRange } from '@/domain/collections';
 import { addLocalDays } from '@/domain/local-date';
-import { ignoreProgress } from '@/domain/task-progress';
 import { paperSizes } from '@/theme/document';
-import { collectBytes, exportCsvBytes, importCsv } from '@test/data-files';
+import { collectBytes, createDocumentExport, exportCsvBytes, importCsv } from '@test/data-files';
 import {
   addPartner,
   addProfile,
@@ -68,17 +66,9 @@ describe('CSV', () => {
 describe('documents', () => {
   function createRequest(overrides: Partial<DocumentExport> = {}): DocumentExport {
     return {
-      database,
-      range: { profileId, ...ALL_DATES },
-      hasSessions: true,
-      hasNotes: true,
-      profileName: 'Alex',
-      baseName: 'log',
-      paperSize: paperSizes.a4,
-      uses24HourClock: true,
+      ...createDocumentExport(database, profileId),
       loadPhoto: async (key) =>
         key === 'here.jpg' ? { base64: '/9j/2Q==', width: 4, height: 3 } : null,
-      reportProgress: ignoreProgress,
       ...overrides,
     };
   }
