@@ -1,10 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { BeltBar } from '@/components/belt-bar';
+import { Overlay } from '@/components/dialog/overlay';
 import { FullScreenLayout } from '@/components/full-screen-layout';
 import { QrScanner } from '@/components/qr-scanner';
 import { ScreenHeader } from '@/components/screen-header';
@@ -24,6 +25,7 @@ import {
 import type { Partner } from '@/domain/records/round';
 import { describeWriteError } from '@/domain/user-error';
 import { useDatabase, useServices } from '@/hooks/app-context';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { playHaptic } from '@/services/haptics';
 
 import { usePartners } from './use-partners';
@@ -87,6 +89,7 @@ export function CardScanner({ onPick, onEnterName, onClose }: CardScannerProps):
   const { createId } = useServices();
   const showSnackbar = useSnackbar();
   const partners = usePartners();
+  const isScreenFocused = useIsScreenFocused();
   const [question, setQuestion] = useState<Question | null>(null);
   const [error, setError] = useState<string | null>(null);
   const isSaving = useRef(false);
@@ -164,16 +167,11 @@ export function CardScanner({ onPick, onEnterName, onClose }: CardScannerProps):
   }
 
   return (
+    isScreenFocused &&
     partners && (
-      <Modal
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="none"
-        aria-label="Scan card"
-        onRequestClose={onClose}
-      >
+      <Overlay label="Scan card" onClose={onClose}>
         {renderContent(partners)}
-      </Modal>
+      </Overlay>
     )
   );
 }
