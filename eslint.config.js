@@ -81,8 +81,7 @@ const THEME_TOKEN_RULES = [
 module.exports = defineConfig([
   {
     ignores: [
-      'dist',
-      'build',
+      '**/dist',
       '.cache',
       '**/.expo',
       '**/lib',

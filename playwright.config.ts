@@ -31,7 +31,7 @@ export default defineConfig({
   webServer: runningServerUrl
     ? undefined
     : {
-        command: `tsx scripts/serve-static.ts build/dev-web ${STATIC_SERVER_PORT}`,
+        command: `tsx scripts/serve-static.ts dev/dist ${STATIC_SERVER_PORT}`,
         port: STATIC_SERVER_PORT,
       },
 });

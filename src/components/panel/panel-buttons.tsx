@@ -7,7 +7,7 @@ import { colors, maxFontScales, panelSizes, radii, shadows, sizes, spacing } fro
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { RaisedButton } from './raised-button';
-import { usePanelSizes } from './use-panel-sizes';
+import { useIsCompactPanel, usePanelSizes } from './use-panel-sizes';
 
 type ButtonProps = { label: string; onPress: () => void; isDisabled?: boolean };
 
@@ -82,6 +82,7 @@ export function PanelPrimaryButton({
   ...props
 }: ButtonProps & { tone?: 'primary' | 'neutral' }): ReactNode {
   const { primaryButton, recess } = usePanelSizes();
+  const isCompact = useIsCompactPanel();
   return (
     <View style={[styles.recess, { width: recess, height: recess }]}>
       <RaisedButton
@@ -91,7 +92,7 @@ export function PanelPrimaryButton({
         style={{ width: primaryButton, height: primaryButton }}
       >
         <AppText
-          variant="statistic"
+          variant={isCompact ? 'title' : 'statistic'}
           color={tone === 'primary' ? 'onAccent' : 'panelText'}
           numberOfLines={1}
           adjustsFontSizeToFit
