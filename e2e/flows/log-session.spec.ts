@@ -21,3 +21,12 @@ test('closing a sheet that was opened by its address shows Home', async ({ page 
   await press(page, 'Close');
   await expect(getControl(page, 'Log')).toBeVisible();
 });
+
+test('a press outside a dialog closes it', async ({ page }) => {
+  await openApp(page, { demoLog: 'small' });
+  await press(page, 'Log');
+  await press(page, /^Start minute/);
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.click(195, 200);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

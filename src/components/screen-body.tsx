@@ -60,7 +60,11 @@ export function ScreenBody({
         ) : (
           children
         )}
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.snackbarLayer}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}
+        >
           <SnackbarOutlet />
         </KeyboardStickyView>
       </View>
@@ -81,7 +85,7 @@ export function ScreenBody({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  snackbarLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+
   content: {
     flexGrow: 1,
     gap: spacing.md,
