@@ -34,6 +34,7 @@ test('the notebook and its editor', async ({ page }) => {
   await page.getByLabel('Search notes').fill('worm guard');
   await page.getByText('No note matches').waitFor();
   await captureScreen(page, 'notebook-no-match');
+  await press(page, 'Show all');
   await press(page, 'New note');
   await page.getByLabel('Title').waitFor();
   await captureScreen(page, 'note-new');

@@ -54,8 +54,6 @@ export function NotebookScreen(): ReactNode {
     countNotes(reader, profileId),
   );
   const isLoaded = items !== undefined && noteCount !== undefined;
-  const isOnlyByTechnique = Boolean(techniqueKey) && !filter.searchQuery && !tag;
-  const isNotebookEmpty = noteCount === 0;
 
   function openNewNote(): void {
     router.navigate({
@@ -118,25 +116,29 @@ export function NotebookScreen(): ReactNode {
     </View>
   );
 
+  const newNoteAction = { label: 'New note', onPress: openNewNote };
+
+  function renderNoMatch(): ReactNode {
+    return techniqueKey && !filter.searchQuery && !tag ? (
+      <EmptyState icon={NotebookPen} title="No notes on this technique" action={newNoteAction} />
+    ) : (
+      <EmptyState
+        icon={Search}
+        title="No note matches"
+        action={{ label: 'Show all', onPress: clearFilters }}
+      />
+    );
+  }
+
   function renderContent(): ReactNode {
-    if (isNotebookEmpty) {
-      return (
-        <EmptyState
-          icon={NotebookPen}
-          title="No notes yet"
-          action={{ label: 'New note', onPress: openNewNote }}
-        />
-      );
+    if (noteCount === 0) {
+      return <EmptyState icon={NotebookPen} title="No notes yet" action={newNoteAction} />;
     }
     return (
       <>
         {filters}
         {items?.length === 0 ? (
-          <EmptyState
-            icon={Search}
-            title={isOnlyByTechnique ? 'No notes on this technique' : 'No note matches'}
-            action={{ label: 'Show all', onPress: clearFilters }}
-          />
+          renderNoMatch()
         ) : (
           <SheetList
             // Results start at the top, wherever the previous list was scrolled to.
@@ -159,7 +161,7 @@ export function NotebookScreen(): ReactNode {
       isScrollable={false}
       footer={
         isLoaded &&
-        !isNotebookEmpty && <Button label="New note" icon={Plus} isWide onPress={openNewNote} />
+        items.length > 0 && <Button label="New note" icon={Plus} isWide onPress={openNewNote} />
       }
     >
       {isLoaded && renderContent()}
