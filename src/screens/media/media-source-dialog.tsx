@@ -8,9 +8,6 @@ import type { MediaSource } from '@/services/media-picker';
 
 const CAMERA_LABELS: Record<MediaKind, string> = { photo: 'Take a photo', clip: 'Record a clip' };
 
-/** iOS presents the picker from the top modal, so this dialog must be gone before it opens. */
-export const PICKER_DELAY_MS = 150;
-
 type MediaSourceDialogProps = {
   kind: MediaKind;
   onChoose: (source: MediaSource) => void;
@@ -18,16 +15,12 @@ type MediaSourceDialogProps = {
 };
 
 export function MediaSourceDialog({ kind, onChoose, onClose }: MediaSourceDialogProps): ReactNode {
-  function chooseSource(source: MediaSource): void {
-    setTimeout(() => onChoose(source), PICKER_DELAY_MS);
-  }
-
   return (
     <ActionDialog
       title={`Add ${kind}`}
       actions={[
-        { label: CAMERA_LABELS[kind], icon: Camera, onPress: () => chooseSource('camera') },
-        { label: 'Choose from library', icon: Images, onPress: () => chooseSource('library') },
+        { label: CAMERA_LABELS[kind], icon: Camera, onPress: () => onChoose('camera') },
+        { label: 'Choose from library', icon: Images, onPress: () => onChoose('library') },
       ]}
       onClose={onClose}
     />

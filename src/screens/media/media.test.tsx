@@ -9,8 +9,6 @@ import { copyMediaFile } from '@/services/media-files';
 import { advanceTime, press, renderApp, typeText } from '@test/render-app';
 import { addProfile, createTestDatabase, grantPro, type TestDatabase } from '@test/test-database';
 
-import { PICKER_DELAY_MS } from './media-source-dialog';
-
 const mockSpeechListeners = new Map<string, (event: unknown) => void>();
 
 jest.mock('expo-speech-recognition', () => ({
@@ -72,7 +70,6 @@ async function chooseFiles(uris: string[], fileSize = 1000): Promise<void> {
   const assets = uris.map((uri) => ({ uri, fileSize, width: 4, height: 3 }));
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
   await press('Choose from library');
-  await advanceTime(PICKER_DELAY_MS);
 }
 
 describe('videos', () => {
@@ -193,7 +190,6 @@ describe('the notebook', () => {
     await renderApp(context, { url });
     await press(/^Add photo/);
     await press('Take a photo');
-    await advanceTime(PICKER_DELAY_MS);
     expect(await screen.findByText('Camera access is off for Matside.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });
