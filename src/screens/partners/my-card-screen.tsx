@@ -10,8 +10,9 @@ import { Button } from '@/components/sheet/button';
 import { Sheet } from '@/components/sheet/sheet';
 import { formatRank } from '@/domain/format';
 import { encodePartnerCard } from '@/domain/partner-card';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { maxFontScales, radii, shadows, spacing } from '@/theme';
+import { radii, shadows, spacing } from '@/theme';
 import { qrCodeColors, scannerSizes } from '@/theme/scanner';
 
 import { CardScanner } from './card-scanner';
@@ -20,6 +21,7 @@ import { openNewPartner } from './partner-routes';
 export function MyCardScreen(): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const profile = useActiveProfile();
+  const isLargeText = useLargeText();
   const [isScanning, setIsScanning] = useState(false);
   return (
     <Sheet
@@ -47,12 +49,7 @@ export function MyCardScreen(): ReactNode {
           <BeltBar belt={profile.belt} stripes={profile.stripes} size="large" />
         </View>
         <View style={styles.holder}>
-          <AppText
-            variant="statistic"
-            color="onMainButton"
-            isCentered
-            maxFontSizeMultiplier={maxFontScales.panel}
-          >
+          <AppText variant={isLargeText ? 'row' : 'statistic'} color="onMainButton" isCentered>
             {profile.name}
           </AppText>
           <AppText variant="control" color="panelLabel" isCentered>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { formatCount, formatTaps } from '@/domain/format';
 import type { TapRecord } from '@/domain/records/round';
+import { useLargeText } from '@/hooks/use-large-text';
 import { maxFontScales, spacing } from '@/theme';
 
 /** The characters that fit one headline on the narrowest phone. */
@@ -20,13 +21,14 @@ export function RecordHeading({
   children,
 }: PropsWithChildren<{ record: TapRecord }>): ReactNode {
   const taps = formatTaps(record);
+  const isHeadline = !useLargeText() && taps.length <= MAX_HEADLINE_LENGTH;
   return (
     <View style={styles.heading}>
       <View accessible role="group" aria-label={`Your record: ${describeRecord(record)}`}>
         <AppText variant="secondary">{`Your record, ${formatCount(record.roundCount, 'round')}`}</AppText>
         <AppText
-          variant={taps.length > MAX_HEADLINE_LENGTH ? 'question' : 'headline'}
-          maxFontSizeMultiplier={maxFontScales.panel}
+          variant={isHeadline ? 'headline' : 'question'}
+          maxFontSizeMultiplier={isHeadline ? maxFontScales.panel : maxFontScales.sheet}
         >
           {taps}
         </AppText>
