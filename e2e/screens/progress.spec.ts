@@ -21,7 +21,7 @@ const PNG_WIDTH_OFFSET = 16;
 async function captureSharedImage(page: Page, name: string): Promise<number> {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Share')]);
   if (process.env.SAVE_SCREENSHOTS) {
-    await download.saveAs(`screenshots/shared/${name}.png`);
+    await download.saveAs(`screenshots/share-images/${name}.png`);
   }
   return (await readFile(await download.path())).readUInt32BE(PNG_WIDTH_OFFSET);
 }

@@ -16,6 +16,15 @@ CREATE TABLE `tombstones` (
 	PRIMARY KEY(`recordType`, `recordId`)
 );
 --> statement-breakpoint
+CREATE TABLE `writtenWorkouts` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`fingerprint` text,
+	`startsAt` integer NOT NULL,
+	`endsAt` integer NOT NULL,
+	`isDirty` integer DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `writtenWorkoutsByDirtyFlag` ON `writtenWorkouts` (`isDirty`);--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`key` text PRIMARY KEY NOT NULL,
 	`values` text NOT NULL
@@ -24,6 +33,12 @@ CREATE TABLE `drafts` (
 CREATE TABLE `localValues` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `mediaStates` (
+	`key` text PRIMARY KEY NOT NULL,
+	`uploadedUid` text,
+	`unusedSince` integer
 );
 --> statement-breakpoint
 CREATE TABLE `customTechniques` (
@@ -167,6 +182,7 @@ CREATE TABLE `sessions` (
 	`searchText` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `sessionsByClubClass` ON `sessions` (`clubClassId`,`profileId`);--> statement-breakpoint
 CREATE INDEX `sessionsByDate` ON `sessions` (`profileId`,`date`,`startMinute`,`id`,`durationMin`);--> statement-breakpoint
 CREATE TABLE `techniqueTags` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -211,4 +227,11 @@ CREATE TABLE `weeklyGoalChanges` (
 	`effectiveDate` text NOT NULL,
 	`weeklyGoal` integer NOT NULL,
 	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unreadableRecords` (
+	`recordType` text NOT NULL,
+	`recordId` text NOT NULL,
+	`data` text NOT NULL,
+	PRIMARY KEY(`recordType`, `recordId`)
 );

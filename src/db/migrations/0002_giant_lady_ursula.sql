@@ -1,1 +1,0 @@
-CREATE INDEX `sessionsByClubClass` ON `sessions` (`clubClassId`,`profileId`);

@@ -1,2 +1,0 @@
-ALTER TABLE `writtenWorkouts` ADD `isDirty` integer DEFAULT true NOT NULL;--> statement-breakpoint
-CREATE INDEX `writtenWorkoutsByDirtyFlag` ON `writtenWorkouts` (`isDirty`);
