@@ -2,9 +2,9 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import type { Pose } from './pose/pose';
 import type { Drawing } from '../../src/content/drawings/drawing';
 import type { GuideEntry } from '../../src/content/guide/guide-entry';
-import type { Pose } from './pose/pose';
 
 export const COLLECTIONS = ['techniques', 'glossary'] as const;
 export type Collection = (typeof COLLECTIONS)[number];

@@ -12,8 +12,8 @@ import {
 import { writeContactSheet, type SheetCell } from './contact-sheet';
 import { formatDrawingIndex } from './drawing-index';
 import { hashPose } from './pose-hash';
-import { renderPoseCached } from './render-cache';
 import { renderScene } from './render/render-scene';
+import { renderPoseCached } from './render-cache';
 import { solvePose } from './solver/solve-pose';
 
 export type PreviewOptions = { step?: number; shouldPrintJoints: boolean };

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import { CACHE_DIRECTORY } from './catalog';
 import {
   DRAWING_BACKGROUND,
   DRAWING_HEIGHT,
@@ -11,7 +12,6 @@ import {
   type Drawing,
   type DrawingPath,
 } from '../../src/content/drawings/drawing';
-import { CACHE_DIRECTORY } from './catalog';
 
 export type SheetCell = { drawing: Drawing; caption: string };
 

@@ -2,8 +2,8 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { CACHE_DIRECTORY } from './catalog';
-import { hashPose } from './pose-hash';
 import type { Pose } from './pose/pose';
+import { hashPose } from './pose-hash';
 import { renderScene, type Quality, type Rendering } from './render/render-scene';
 import { checkScene, describeJoints } from './solver/diagnostics';
 import { solvePose } from './solver/solve-pose';

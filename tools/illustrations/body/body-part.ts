@@ -1,6 +1,6 @@
+import type { DistanceField } from './distance-field';
 import type { Vector3 } from '../math/vector';
 import type { LimbName, Role } from '../pose/pose';
-import type { DistanceField } from './distance-field';
 
 /** Surface regions. The border between two regions of one part is outlined. */
 export const Material = {

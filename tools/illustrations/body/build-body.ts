@@ -1,9 +1,9 @@
-import { ARM_NAMES, LEG_NAMES, LIMB_NAMES } from '../pose/pose';
-import type { Skeleton } from '../solver/skeleton';
 import type { BodyPart } from './body-part';
 import { buildHeadPart } from './head';
 import { buildFootPart, buildHandPart, buildLimbPart } from './limbs';
 import { buildBeltPart, buildTorsoPart } from './torso';
+import { ARM_NAMES, LEG_NAMES, LIMB_NAMES } from '../pose/pose';
+import type { Skeleton } from '../solver/skeleton';
 
 /** Cheap parts come first, so that they occlude rays before the costly ones are marched. */
 export function buildBodyParts(skeletons: readonly Skeleton[]): BodyPart[] {

@@ -1,6 +1,3 @@
-import { toLocalPoint, toWorldPoint } from '../math/frame';
-import type { Vector3 } from '../math/vector';
-import type { Skeleton } from '../solver/skeleton';
 import { Material, type BodyPart, type MaterialId } from './body-part';
 import {
   bindToFrame,
@@ -10,6 +7,9 @@ import {
   smoothMax,
   smoothMin,
 } from './distance-field';
+import { toLocalPoint, toWorldPoint } from '../math/frame';
+import type { Vector3 } from '../math/vector';
+import type { Skeleton } from '../solver/skeleton';
 
 const measureJaw = createCapsuleField([0, -2, 2.2], [0, -7.8, 5.6], 6.4, 3.2);
 const measureNose = createCapsuleField([0, 0.3, 8.8], [0, -2.7, 10], 0.7, 1.15);

@@ -1,7 +1,3 @@
-import { createFrame, toLocalPoint, toWorldPoint } from '../math/frame';
-import { add, dot, getDirection, getDistance, type Vector3 } from '../math/vector';
-import { isArm, type ArmName, type HandShape, type LegName, type LimbName } from '../pose/pose';
-import type { Limb, Skeleton } from '../solver/skeleton';
 import { Material, type BodyPart } from './body-part';
 import {
   bindToFrame,
@@ -13,6 +9,10 @@ import {
   type DistanceField,
 } from './distance-field';
 import { isBelowJacketHem } from './torso';
+import { createFrame, toLocalPoint, toWorldPoint } from '../math/frame';
+import { add, dot, getDirection, getDistance, type Vector3 } from '../math/vector';
+import { isArm, type ArmName, type HandShape, type LegName, type LimbName } from '../pose/pose';
+import type { Limb, Skeleton } from '../solver/skeleton';
 
 const SLEEVE = {
   rootRadius: 6.6,

@@ -1,7 +1,3 @@
-import { createFrame, toLocalPoint, toWorldPoint, type Frame } from '../math/frame';
-import { add, clamp, getDirection, lerp, type Vector3 } from '../math/vector';
-import { ARM_NAMES } from '../pose/pose';
-import type { Skeleton, TorsoFrames } from '../solver/skeleton';
 import { Material, type BodyPart, type MaterialId } from './body-part';
 import {
   bindToFrame,
@@ -11,6 +7,10 @@ import {
   measureRoundedBox,
   type DistanceField,
 } from './distance-field';
+import { createFrame, toLocalPoint, toWorldPoint, type Frame } from '../math/frame';
+import { add, clamp, getDirection, lerp, type Vector3 } from '../math/vector';
+import { ARM_NAMES } from '../pose/pose';
+import type { Skeleton, TorsoFrames } from '../solver/skeleton';
 
 const WAIST_HEIGHT = 20;
 const CHEST_HEIGHT = 36;

@@ -1,5 +1,5 @@
-import { ZERO, type Vector3 } from '../math/vector';
 import type { BoneAnchor, FrameAnchor, FrameName, LimbName, Role } from './pose';
+import { ZERO, type Vector3 } from '../math/vector';
 
 type FrameAnchorFactory = (right?: number, up?: number, front?: number) => FrameAnchor;
 type BoneAnchorFactory = (fraction: number, worldOffset?: Vector3) => BoneAnchor;

@@ -1,9 +1,9 @@
 import { hashPose } from '../pose-hash';
-import { MOUNT } from '../poses/positions/mount';
-import { STANDING } from '../poses/postures';
 import { opponent, performer } from './anchors';
 import type { Pose } from './pose';
 import { derivePose, mirrorPose, rotateFigure, swapRoles, translatePose } from './transforms';
+import { MOUNT } from '../poses/positions/mount';
+import { STANDING } from '../poses/postures';
 
 const SOLO: Pose = { camera: { yaw: 0, pitch: 12 }, performer: STANDING };
 const GRIPPING = derivePose(MOUNT, {

@@ -1,15 +1,4 @@
 import {
-  add,
-  normalize,
-  rotate,
-  scale,
-  subtract,
-  toRadians,
-  UP,
-  ZERO,
-  type Vector3,
-} from '../math/vector';
-import {
   isAnchor,
   type Anchor,
   type ArmPose,
@@ -20,6 +9,17 @@ import {
   type Pose,
   type Target,
 } from './pose';
+import {
+  add,
+  normalize,
+  rotate,
+  scale,
+  subtract,
+  toRadians,
+  UP,
+  ZERO,
+  type Vector3,
+} from '../math/vector';
 
 type Transform = {
   mapPoint: (point: Vector3) => Vector3;

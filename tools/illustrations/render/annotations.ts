@@ -1,10 +1,10 @@
+import { ANNOTATION_COLOR, OUTLINE_COLOR } from './palette';
+import { projectPoint, type View } from './view';
 import type { DrawingPath } from '../../../src/content/drawings/drawing';
 import type { Point2 } from '../math/vector';
 import type { Target } from '../pose/pose';
 import { resolveTarget } from '../solver/skeleton';
 import type { Scene } from '../solver/solve-pose';
-import { ANNOTATION_COLOR, OUTLINE_COLOR } from './palette';
-import { projectPoint, type View } from './view';
 
 const DEFAULT_HIGHLIGHT_RADIUS = 11;
 /** Drawing units; widths are measured from the centre line. */

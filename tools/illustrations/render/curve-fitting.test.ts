@@ -1,7 +1,7 @@
 import { Resvg } from '@resvg/resvg-js';
 
-import type { Point2 } from '../math/vector';
 import { fitClosedPath } from './curve-fitting';
+import type { Point2 } from '../math/vector';
 
 const POINT_COUNT = 600;
 /** Radius 100, centred at (200, 200). */

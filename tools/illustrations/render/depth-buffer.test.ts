@@ -1,8 +1,8 @@
+import { NO_PART, renderDepthBuffer } from './depth-buffer';
+import { createBasis, fitView } from './view';
 import { Material, type BodyPart } from '../body/body-part';
 import { createCapsuleField } from '../body/distance-field';
 import { ZERO, type Vector3 } from '../math/vector';
-import { NO_PART, renderDepthBuffer } from './depth-buffer';
-import { createBasis, fitView } from './view';
 
 const SIZE = 100;
 const CENTER_INDEX = (SIZE / 2) * SIZE + SIZE / 2;

@@ -1,6 +1,6 @@
+import { projectPoint, unprojectPixel, type View } from './view';
 import type { BodyPart } from '../body/body-part';
 import type { DistanceField } from '../body/distance-field';
-import { projectPoint, unprojectPixel, type View } from './view';
 
 export const NO_PART = -1;
 

@@ -1,9 +1,9 @@
-import { Material, type MaterialId } from '../body/body-part';
-import type { Role } from '../pose/pose';
 import { createMask, type Mask } from './mask';
 import { PALETTE, type Paint } from './palette';
 import type { SurfaceBuffer } from './shading';
 import { traceLayer, type Layer } from './tracing';
+import { Material, type MaterialId } from '../body/body-part';
+import type { Role } from '../pose/pose';
 
 /** In paint order. Skin extends under the hair, because no outline hides a gap between them. */
 const FILLS: readonly { paint: Paint; materials: MaterialId[]; tolerance: number }[] = [

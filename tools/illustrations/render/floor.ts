@@ -1,8 +1,8 @@
+import { createMask, fillEllipse, findMaskBounds, type Mask } from './mask';
+import { projectPoint, type View } from './view';
 import type { Drawing } from '../../../src/content/drawings/drawing';
 import { lerp } from '../math/vector';
 import type { Capsule } from '../solver/collision';
-import { createMask, fillEllipse, findMaskBounds, type Mask } from './mask';
-import { projectPoint, type View } from './view';
 
 const MAXIMUM_CASTER_HEIGHT = 70;
 const SAMPLES_PER_CAPSULE = 20;

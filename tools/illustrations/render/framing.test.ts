@@ -1,9 +1,9 @@
 import { derivePose, opponent, type Vector3 } from '../pose';
+import { frameScene } from './framing';
+import { projectPoint } from './view';
 import { MOUNT } from '../poses/positions/mount';
 import { resolveTarget } from '../solver/skeleton';
 import { solvePose } from '../solver/solve-pose';
-import { frameScene } from './framing';
-import { projectPoint } from './view';
 
 describe('frameScene', () => {
   it('centres a close-up on its target', () => {

@@ -1,7 +1,7 @@
+import { createCameraBasis, fitView, type Sphere, type View } from './view';
 import { DRAWING_HEIGHT, DRAWING_WIDTH } from '../../../src/content/drawings/drawing';
 import { resolveTarget } from '../solver/skeleton';
 import type { Scene } from '../solver/solve-pose';
-import { createCameraBasis, fitView, type Sphere, type View } from './view';
 
 export function getBodySpheres({ capsules }: Scene): Sphere[] {
   return capsules.flatMap(({ start, end, startRadius }) =>

@@ -1,8 +1,8 @@
-import { Material, type BodyPart } from '../body/body-part';
-import { clamp, getDistance } from '../math/vector';
 import { createMask, fillEllipse, type Mask } from './mask';
 import { isSkin, type SurfaceBuffer } from './shading';
 import { unprojectPixel } from './view';
+import { Material, type BodyPart } from '../body/body-part';
+import { clamp, getDistance } from '../math/vector';
 
 /** Outline radii in drawing units. */
 const RADII = { silhouette: 2.5, skinSilhouette: 1.9, partBorder: 1.6, materialBorder: 1.35 };

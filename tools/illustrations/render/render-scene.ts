@@ -2,7 +2,6 @@ import type { Drawing } from '../../../src/content/drawings/drawing';
 import { buildBodyParts } from '../body/build-body';
 import { MAXIMUM_DRAWING_BYTES, measureDrawingBytes } from '../drawing-size';
 import { hashPose } from '../pose-hash';
-import type { Scene } from '../solver/solve-pose';
 import { createAnnotationPaths } from './annotations';
 import { renderDepthBuffer } from './depth-buffer';
 import { traceFills } from './fills';
@@ -13,6 +12,7 @@ import { OUTLINE_COLOR } from './palette';
 import { shadeSurfaces } from './shading';
 import { fitLayer, traceLayer } from './tracing';
 import { checkVisibility } from './visibility';
+import type { Scene } from '../solver/solve-pose';
 
 export type Quality = 'preview' | 'final';
 export type Rendering = { drawing: Drawing; warnings: string[] };

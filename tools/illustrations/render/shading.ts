@@ -1,7 +1,7 @@
-import { Material, type BodyPart, type MaterialId } from '../body/body-part';
-import { add, dot, normalize, scale, type Vector3 } from '../math/vector';
 import { NO_PART, renderDepthBuffer, type DepthBuffer } from './depth-buffer';
 import { createBasis, fitView, projectPoint, unprojectPixel, type Sphere } from './view';
+import { Material, type BodyPart, type MaterialId } from '../body/body-part';
+import { add, dot, normalize, scale, type Vector3 } from '../math/vector';
 
 export type SurfaceBuffer = DepthBuffer & {
   parts: readonly BodyPart[];

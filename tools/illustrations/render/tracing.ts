@@ -1,9 +1,9 @@
 import { contours } from 'd3-contour';
 
-import type { DrawingPath } from '../../../src/content/drawings/drawing';
-import type { Point2 } from '../math/vector';
 import { fitClosedPath } from './curve-fitting';
 import { blurMask, type Mask } from './mask';
+import type { DrawingPath } from '../../../src/content/drawings/drawing';
+import type { Point2 } from '../math/vector';
 
 /** Lengths and areas are in drawing units. */
 export type TraceOptions = { blurRadius: number; tolerance: number; minimumArea: number };

@@ -1,10 +1,10 @@
+import { renderDepthBuffer } from './depth-buffer';
+import { frameScene } from './framing';
+import { checkVisibility } from './visibility';
 import { buildBodyParts } from '../body/build-body';
 import type { LimbName } from '../pose/pose';
 import { STANDING } from '../poses/postures';
 import { solvePose } from '../solver/solve-pose';
-import { renderDepthBuffer } from './depth-buffer';
-import { frameScene } from './framing';
-import { checkVisibility } from './visibility';
 
 function checkLimbFromRightSide(limb: LimbName): string[] {
   const scene = solvePose({

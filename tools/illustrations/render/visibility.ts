@@ -1,6 +1,6 @@
+import type { DepthBuffer } from './depth-buffer';
 import type { BodyPart } from '../body/body-part';
 import type { Pose } from '../pose/pose';
-import type { DepthBuffer } from './depth-buffer';
 
 /** Square centimetres. */
 const MINIMUM_VISIBLE_AREA = { head: 140, limb: 180 };

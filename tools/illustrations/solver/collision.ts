@@ -1,7 +1,7 @@
+import type { Skeleton } from './skeleton';
 import { toWorldPoint } from '../math/frame';
 import { clamp, type Vector3 } from '../math/vector';
 import { ARM_NAMES, LEG_NAMES, type LimbName, type Role } from '../pose/pose';
-import type { Skeleton } from './skeleton';
 
 /** A tapered capsule that approximates a body segment. */
 export type Capsule = {

@@ -1,8 +1,8 @@
-import { dot, getAngle, getDirection, getDistance, type Vector3 } from '../math/vector';
-import { isArm, LIMB_NAMES } from '../pose/pose';
 import { findCapsulePairs, measurePenetration, type Capsule } from './collision';
 import type { Skeleton } from './skeleton';
 import { DEFAULT_COMPRESSION, type Scene } from './solve-pose';
+import { dot, getAngle, getDirection, getDistance, type Vector3 } from '../math/vector';
+import { isArm, LIMB_NAMES } from '../pose/pose';
 
 /** Centimetres and degrees. */
 const LIMITS = {

@@ -1,3 +1,5 @@
+import type { Capsule } from './collision';
+import type { Skeleton } from './skeleton';
 import { createFrame, type Frame } from '../math/frame';
 import {
   add,
@@ -10,8 +12,6 @@ import {
   type Vector3,
 } from '../math/vector';
 import { isAnchor, type ArmName } from '../pose/pose';
-import type { Capsule } from './collision';
-import type { Skeleton } from './skeleton';
 
 /** Returns the direction to the mat or to the nearest body that the hand may be holding. */
 function findNearestSurface(

@@ -1,3 +1,4 @@
+import { resolveTarget, type Limb, type Skeleton, type TorsoFrames } from './skeleton';
 import { createFrame, toWorldPoint, type Frame } from '../math/frame';
 import {
   add,
@@ -29,7 +30,6 @@ import {
   type Pose,
   type Role,
 } from '../pose/pose';
-import { resolveTarget, type Limb, type Skeleton, type TorsoFrames } from './skeleton';
 
 /**
  * Start indices of the offsets that the solver optimises for each figure. A limb has three

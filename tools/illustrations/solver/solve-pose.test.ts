@@ -1,10 +1,10 @@
 import { getDistance } from '../math/vector';
 import { derivePose, opponent, translateFigure, UP, type Pose } from '../pose';
-import { MOUNT } from '../poses/positions/mount';
-import * as postures from '../poses/postures';
 import { findCapsulePairs } from './collision';
 import { checkScene } from './diagnostics';
 import { solvePose } from './solve-pose';
+import { MOUNT } from '../poses/positions/mount';
+import * as postures from '../poses/postures';
 
 const camera = { yaw: 0, pitch: 20 };
 const SOLO: Pose = { camera, performer: postures.STANDING };

@@ -1,5 +1,3 @@
-import { cross, getLength, type Vector3 } from '../math/vector';
-import { ARM_NAMES, isAnchor, LEG_NAMES, LIMB_NAMES, ROLES, type Pose } from '../pose/pose';
 import {
   buildCapsules,
   findCapsulePairs,
@@ -11,6 +9,8 @@ import { orientHand } from './hand-orientation';
 import { createSkeletonBuilder, PARAMETER_INDEX, PARAMETERS_PER_FIGURE } from './kinematics';
 import { minimizeResiduals } from './least-squares';
 import type { Skeleton } from './skeleton';
+import { cross, getLength, type Vector3 } from '../math/vector';
+import { ARM_NAMES, isAnchor, LEG_NAMES, LIMB_NAMES, ROLES, type Pose } from '../pose/pose';
 
 export type Scene = { pose: Pose; skeletons: Skeleton[]; capsules: Capsule[] };
 

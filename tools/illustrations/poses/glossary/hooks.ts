@@ -1,5 +1,5 @@
-import { derivePose, performer } from '../../pose';
 import { pose as backControl } from './back-control';
+import { derivePose, performer } from '../../pose';
 
 export const pose = derivePose(backControl, {
   camera: { yaw: -6, pitch: 34, closeUp: { target: [0, 28, 38], radius: 46 } },

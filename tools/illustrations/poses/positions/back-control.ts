@@ -1,5 +1,5 @@
-import { derivePose, opponent, performer } from '../../pose';
 import { REAR_NAKED_CHOKE } from './rear-naked-choke';
+import { derivePose, opponent, performer } from '../../pose';
 
 /** Both sit facing +z; the performer is behind, with a seatbelt over the right shoulder. */
 export const BACK_CONTROL = derivePose(REAR_NAKED_CHOKE, {
