@@ -11,6 +11,7 @@ export default defineConfig({
   workers: runningServerUrl ? 1 : '50%',
   timeout: runningServerUrl ? 300_000 : 120_000,
   expect: { timeout: runningServerUrl ? 90_000 : 15_000 },
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: runningServerUrl ?? `http://localhost:${STATIC_SERVER_PORT}`,

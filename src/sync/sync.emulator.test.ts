@@ -45,6 +45,10 @@ beforeEach(async () => {
   profileId = await addProfile(phone.database);
 });
 
+// With concurrent listeners the Firestore emulator sometimes corrupts a gRPC frame ("Received
+// message larger than max"), and the SDK then backs off for longer than a test's timeout.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 afterEach(async () => {
   stopRunners();
   await closeBackends();

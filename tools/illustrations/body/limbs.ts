@@ -9,7 +9,7 @@ import {
   type DistanceField,
 } from './distance-field';
 import { isBelowJacketHem } from './torso';
-import { createFrame, toLocalPoint, toWorldPoint } from '../math/frame';
+import { createFrame, type Frame, toLocalPoint, toWorldPoint } from '../math/frame';
 import { add, dot, getDirection, getDistance, type Vector3 } from '../math/vector';
 import { isArm, type ArmName, type HandShape, type LegName, type LimbName } from '../pose/pose';
 import type { Limb, Skeleton } from '../solver/skeleton';
@@ -92,7 +92,7 @@ export function buildLimbPart({ role, frames, limbs }: Skeleton, name: LimbName)
 /** The four fingers are one slab in two segments; separate capsules would trace as lumps. */
 function createFingerFields(shape: HandShape): [proximal: DistanceField, distal: DistanceField] {
   const { knuckleBend, middleBend } = HANDS[shape];
-  const createSegmentFrame = (origin: Vector3, angle: number) =>
+  const createSegmentFrame = (origin: Vector3, angle: number): Frame =>
     createFrame(
       origin,
       [0, Math.cos(angle), Math.sin(angle)],
