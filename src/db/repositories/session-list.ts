@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, exists, or, type SQL, sql } from 'drizzle-orm';
 
 import { createTechniqueCatalog, searchTechniques } from '@/content/technique-catalog';
 import { groupItems } from '@/domain/collections';
@@ -31,7 +31,7 @@ export type SessionListOptions = {
 
 const NOTES_PREVIEW_LENGTH = 80;
 
-async function buildSearchConditions(reader: Reader, searchQuery: string): Promise<SQL[]> {
+async function buildSearchCondition(reader: Reader, searchQuery: string): Promise<SQL | undefined> {
   const { orm } = reader;
   const catalog = createTechniqueCatalog(await listCustomTechniques(reader));
   const techniqueKeys = searchTechniques([...catalog.values()], searchQuery).map(({ key }) => key);
@@ -40,19 +40,31 @@ async function buildSearchConditions(reader: Reader, searchQuery: string): Promi
     ({ id }) => id,
   );
 
-  const taggedSessionIds = orm
+  // Each session is tested in date order, so a common term stops at the end of the page. The unary
+  // plus keeps SQLite from probing an index once for every listed key.
+  const matchingTags = orm
     .select({ id: techniqueTags.sessionId })
     .from(techniqueTags)
-    .where(buildInCondition(techniqueTags.techniqueKey, techniqueKeys));
-  const rolledSessionIds = orm
+    .where(
+      and(
+        eq(techniqueTags.sessionId, sessions.id),
+        buildInCondition(sql`+${techniqueTags.techniqueKey}`, techniqueKeys),
+      ),
+    );
+  const matchingRounds = orm
     .select({ id: rounds.sessionId })
     .from(rounds)
-    .where(buildInCondition(rounds.partnerId, partnerIds));
-  return [
+    .where(
+      and(
+        eq(rounds.sessionId, sessions.id),
+        buildInCondition(sql`+${rounds.partnerId}`, partnerIds),
+      ),
+    );
+  return or(
     sql`instr(${sessions.searchText}, ${normalizeSearchText(searchQuery)}) > 0`,
-    inArray(sessions.id, taggedSessionIds),
-    inArray(sessions.id, rolledSessionIds),
-  ];
+    techniqueKeys.length > 0 ? exists(matchingTags) : undefined,
+    partnerIds.length > 0 ? exists(matchingRounds) : undefined,
+  );
 }
 
 /** Returns one page of the profile's sessions, newest first. */
@@ -79,7 +91,7 @@ export async function listSessionSummaries(
         after
           ? sql`(${sessions.date}, ${sessions.startMinute}, ${sessions.id}) < (${after.date}, ${after.startMinute}, ${after.id})`
           : undefined,
-        searchQuery ? or(...(await buildSearchConditions(reader, searchQuery))) : undefined,
+        searchQuery ? await buildSearchCondition(reader, searchQuery) : undefined,
       ),
     )
     .orderBy(...NEWEST_SESSION_FIRST)
