@@ -8,7 +8,7 @@ import { addPartner, addProfile, addSession, createTestDatabase } from '@test/te
 
 import type { Database } from '../database';
 import { deleteRecords, saveRecord } from '../records';
-import { getProgress, getTrainingDay, type Progress } from './progress';
+import { getProgress, getTopSubmissions, getTrainingDay, type Progress } from './progress';
 import { getMilestoneSummary, getMonthSummary } from './share-summaries';
 
 const TODAY = '2027-01-10';
@@ -109,7 +109,9 @@ it('ranks submissions by their occurrences in one role', async () => {
   await addSession(database, profileId, {
     tags: [createTag('armbar', 'subSuffered'), createTag('armbar', 'subLanded', 9)],
   });
-  expect((await readProgress()).topSuffered).toEqual([
+  expect(
+    (await database.read((reader) => getTopSubmissions(reader, profileId))).topSuffered,
+  ).toEqual([
     { techniqueKey: 'kimura', occurrenceCount: 3 },
     { techniqueKey: 'armbar', occurrenceCount: 2 },
   ]);
@@ -118,13 +120,16 @@ it('ranks submissions by their occurrences in one role', async () => {
 it('leaves out the submissions of a deleted session', async () => {
   const id = await addSession(database, profileId, { tags: [createTag('armbar', 'subLanded')] });
   await database.write((transaction) => deleteRecords(transaction, 'sessions', [id]));
-  expect((await readProgress()).topLanded).toEqual([]);
+  expect((await database.read((reader) => getTopSubmissions(reader, profileId))).topLanded).toEqual(
+    [],
+  );
 });
 
 it("never shows one profile's data in another's figures", async () => {
   const readFigures = (): Promise<unknown> =>
     database.read(async (reader) => [
       await getProgress(reader, profileId, TODAY),
+      await getTopSubmissions(reader, profileId),
       await getTrainingDay(reader, profileId, TODAY),
       await getMonthSummary(reader, profileId, '2027-01-01'),
       await getMilestoneSummary(reader, profileId, 1),

@@ -27,8 +27,6 @@ export type Progress = TrainingTotal & {
   /** The heatmap's days that have a session. */
   dailyTotals: DailyTotal[];
   rankHistory: RankHistory;
-  topSuffered: TechniqueCount[];
-  topLanded: TechniqueCount[];
 };
 
 export async function getFirstSessionDate(
@@ -64,13 +62,24 @@ export async function getProgress(
   today: LocalDate,
 ): Promise<Progress> {
   const rankHistory = await getRankHistory(reader, profileId);
-  const topOptions = { profileId, limit: TOP_SUBMISSION_COUNT };
+
   return {
     ...sumTraining([rankHistory.unranked, ...rankHistory.periods]),
     streak: await getCurrentStreak(reader, profileId, today),
     bestStreak: await getBestStreak(reader, profileId, today),
     dailyTotals: await listDailyTotals(reader, profileId, getHeatmapRange(today)),
     rankHistory,
+  };
+}
+
+export type TopSubmissions = { topSuffered: TechniqueCount[]; topLanded: TechniqueCount[] };
+
+export async function getTopSubmissions(
+  reader: Reader,
+  profileId: string,
+): Promise<TopSubmissions> {
+  const topOptions = { profileId, limit: TOP_SUBMISSION_COUNT };
+  return {
     topSuffered: await listTopTechniques(reader, { ...topOptions, role: 'subSuffered' }),
     topLanded: await listTopTechniques(reader, { ...topOptions, role: 'subLanded' }),
   };

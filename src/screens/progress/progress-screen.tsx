@@ -14,7 +14,7 @@ import { SectionLabel } from '@/components/sheet/section-label';
 import { Sheet } from '@/components/sheet/sheet';
 import { StatisticsRow } from '@/components/sheet/statistics-row';
 import { getTechniqueName } from '@/content/technique-catalog';
-import { getProgress, type Progress } from '@/db/repositories/progress';
+import { getProgress, getTopSubmissions, type Progress } from '@/db/repositories/progress';
 import type { TechniqueCount } from '@/db/repositories/top-techniques';
 import { formatHours, formatNumber } from '@/domain/format';
 import type { LocalDate } from '@/domain/local-date';
@@ -56,6 +56,31 @@ function SubmissionSection({ title, emptyText, counts }: SubmissionSectionProps)
   );
 }
 
+/** It has its own query, so that the sections above it draw while that runs. */
+function SubmissionSections(): ReactNode {
+  const profileId = useActiveProfile().id;
+  const submissions = useDatabaseQuery(['topSubmissions', profileId], (reader) =>
+    getTopSubmissions(reader, profileId),
+  );
+  return (
+    submissions && (
+      <>
+        {' '}
+        <SubmissionSection
+          title="Catches you most"
+          emptyText="No suffered submissions logged"
+          counts={submissions.topSuffered}
+        />
+        <SubmissionSection
+          title="You land most"
+          emptyText="No landed submissions logged"
+          counts={submissions.topLanded}
+        />
+      </>
+    )
+  );
+}
+
 /** Opens the summary of the latest month that has a session in the heatmap. */
 function openMonthSummary({ dailyTotals }: Progress, today: LocalDate): void {
   router.navigate({ pathname: '/month', params: { date: dailyTotals.at(-1)?.date ?? today } });
@@ -81,16 +106,7 @@ function ProgressSections({
       </Card>
       <HeatmapSection dailyTotals={progress.dailyTotals} today={today} />
       <BeltSection history={progress.rankHistory} />
-      <SubmissionSection
-        title="Catches you most"
-        emptyText="No suffered submissions logged"
-        counts={progress.topSuffered}
-      />
-      <SubmissionSection
-        title="You land most"
-        emptyText="No landed submissions logged"
-        counts={progress.topLanded}
-      />
+      <SubmissionSections />
       <MilestoneSection sessionCount={progress.sessionCount} />
       <RowCard>
         {progress.sessionCount > 0 && (

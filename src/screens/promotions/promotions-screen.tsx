@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useDeferredValue } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { BeltBar } from '@/components/belt-bar';
@@ -39,6 +39,8 @@ function PromotionRow({ period }: { period: RankPeriod }): ReactNode {
 }
 
 function PromotionList({ history }: { history: RankHistory }): ReactNode {
+  // The current belt fills the first frame, and the earlier belts follow without blocking it.
+  const visibleBeltCount = useDeferredValue(Infinity, 1);
   if (history.periods.length === 0) {
     return <EmptyState icon={Award} title="No promotions recorded" />;
   }
@@ -46,18 +48,20 @@ function PromotionList({ history }: { history: RankHistory }): ReactNode {
   return (
     <>
       <CurrentRankCard periods={history.periods} />
-      {listBeltTotals(history.periods).map(({ belt, minutes }) => (
-        <Fragment key={belt}>
-          <SectionLabel title={formatRank({ belt, stripes: 0 })} value={formatHours(minutes)} />
-          <RowCard>
-            {newestFirst
-              .filter(({ promotion }) => promotion.belt === belt)
-              .map((period) => (
-                <PromotionRow key={period.promotion.id} period={period} />
-              ))}
-          </RowCard>
-        </Fragment>
-      ))}
+      {listBeltTotals(history.periods)
+        .slice(0, visibleBeltCount)
+        .map(({ belt, minutes }) => (
+          <Fragment key={belt}>
+            <SectionLabel title={formatRank({ belt, stripes: 0 })} value={formatHours(minutes)} />
+            <RowCard>
+              {newestFirst
+                .filter(({ promotion }) => promotion.belt === belt)
+                .map((period) => (
+                  <PromotionRow key={period.promotion.id} period={period} />
+                ))}
+            </RowCard>
+          </Fragment>
+        ))}
       {history.unranked.sessionCount > 0 && (
         <RowCard>
           <UnrankedRow history={history} />
