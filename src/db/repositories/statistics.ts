@@ -1,4 +1,4 @@
-import { and, count, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gte, lte, not, type SQL, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/local-date';
 import type { TrendRange } from '@/domain/partner-trend';
@@ -14,6 +14,7 @@ import {
   type TrainingStatistics,
 } from '@/domain/statistics';
 
+import { buildInCondition } from '../bulk-sql';
 import type { Reader } from '../database';
 import { getFirstSessionDate } from './progress';
 import { rounds, sessions, techniqueTags } from '../schema/records';
@@ -49,29 +50,60 @@ function buildSessionCondition(
   );
 }
 
-// Each cross join fixes the loop order: sessions by date, then a covering index of their children.
+// A cross join fixes SQLite's loop order, so that each query reads covering indexes.
 
-/** Returns every drilled technique, the least recently drilled first. */
+const LAST_DRILL_DATE = sql<LocalDate>`max(${sessions.date})`;
+const IS_DRILL_OF_SESSION = and(
+  eq(techniqueTags.sessionId, sessions.id),
+  eq(techniqueTags.role, 'drilled'),
+);
+
+/** Returns the techniques drilled since `startDate`, the least recently drilled first. */
 function listDrillTotals(
   { orm }: Reader,
   filter: StatisticsFilter,
   startDate: LocalDate,
 ): Promise<DrillTotal[]> {
-  const lastDate = sql<LocalDate>`max(${sessions.date})`;
-  const periodCount = sql<number>`total(${techniqueTags.occurrenceCount}) filter (where ${gte(sessions.date, startDate)})`;
   return orm
-    .select({ techniqueKey: techniqueTags.techniqueKey, periodCount, lastDate })
+    .select({
+      techniqueKey: techniqueTags.techniqueKey,
+      periodCount: sql<number>`sum(${techniqueTags.occurrenceCount})`,
+      lastDate: LAST_DRILL_DATE,
+    })
     .from(sessions)
     .crossJoin(techniqueTags)
+    .where(and(buildSessionCondition(filter, startDate, filter.today), IS_DRILL_OF_SESSION))
+    .groupBy(techniqueTags.techniqueKey)
+    .orderBy(LAST_DRILL_DATE, techniqueTags.techniqueKey);
+}
+
+/**
+ * Returns the drilled techniques that `periodTotals` lacks, the least recently drilled first. Tags
+ * are the outer loop here, so only the sessions of those techniques are read.
+ */
+function listEarlierDrillTotals(
+  { orm }: Reader,
+  filter: StatisticsFilter,
+  periodTotals: readonly DrillTotal[],
+): Promise<DrillTotal[]> {
+  const periodKeys = periodTotals.map(({ techniqueKey }) => techniqueKey);
+  return orm
+    .select({
+      techniqueKey: techniqueTags.techniqueKey,
+      periodCount: sql<number>`0`,
+      lastDate: LAST_DRILL_DATE,
+    })
+    .from(techniqueTags)
+    .crossJoin(sessions)
     .where(
       and(
+        not(buildInCondition(techniqueTags.techniqueKey, periodKeys)),
         buildSessionCondition(filter, null, filter.today),
-        eq(techniqueTags.sessionId, sessions.id),
-        eq(techniqueTags.role, 'drilled'),
+        IS_DRILL_OF_SESSION,
       ),
     )
     .groupBy(techniqueTags.techniqueKey)
-    .orderBy(lastDate, techniqueTags.techniqueKey);
+    .orderBy(LAST_DRILL_DATE, techniqueTags.techniqueKey);
 }
 
 function listSessionTotals(
@@ -133,13 +165,14 @@ export async function getStatistics(reader: Reader, filter: StatisticsFilter): P
   const sessionTotals = await listSessionTotals(reader, filter, startDate, timeline);
   const roundTotals = await listRoundTotals(reader, filter, timeline);
   const drillTotals = await listDrillTotals(reader, filter, startDate);
+  const earlierTotals =
+    period === 'All' ? [] : await listEarlierDrillTotals(reader, filter, drillTotals);
 
   return {
     ...calculateStatistics(timeline, sessionTotals, roundTotals),
-    mostDrilled: drillTotals
-      .filter(({ periodCount }) => periodCount > 0)
+    mostDrilled: [...drillTotals]
       .sort((left, right) => right.periodCount - left.periodCount)
       .slice(0, RANKED_TECHNIQUE_COUNT),
-    leastRecentlyDrilled: drillTotals.slice(0, RANKED_TECHNIQUE_COUNT),
+    leastRecentlyDrilled: [...earlierTotals, ...drillTotals].slice(0, RANKED_TECHNIQUE_COUNT),
   };
 }
