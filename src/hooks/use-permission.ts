@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { addForegroundListener } from '@/services/app-events';
 import type { PermissionState, SystemPermission } from '@/services/system-permission';
 
 type PermissionControls = {
@@ -20,14 +20,7 @@ export function usePermission(permission: SystemPermission): PermissionControls 
     networkMode: 'always',
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => addForegroundListener(() => void refetch()), [refetch]);
 
   const request = useCallback(async () => {
     const nextState = await permission.request().catch((): PermissionState => 'unsupported');

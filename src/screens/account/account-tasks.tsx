@@ -1,7 +1,5 @@
-import { addNetworkStateListener } from 'expo-network';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useSnackbar } from '@/components/snackbar';
 import { getStoreEntitlement, saveStoreEntitlement } from '@/db/account';
@@ -11,11 +9,8 @@ import { useDatabase, useServices } from '@/hooks/app-context';
 import { useAccount } from '@/hooks/use-account';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSyncRunner } from '@/hooks/use-sync';
+import { addForegroundListener, addResumeListener } from '@/services/app-events';
 import type { SyncStatus } from '@/sync/sync-status';
-
-function addForegroundListener(listener: () => void): { remove: () => void } {
-  return AppState.addEventListener('change', (state) => state === 'active' && listener());
-}
 
 /** Stores what the app store reports. When that fails, the last known entitlement stays. */
 function useStoreEntitlementUpdates(): void {
@@ -29,10 +24,12 @@ function useStoreEntitlementUpdates(): void {
     }
     saveEntitlement(billing.getEntitlement());
     const removeListener = billing.addEntitlementListener(saveEntitlement);
-    const foreground = addForegroundListener(() => saveEntitlement(billing.getEntitlement()));
+    const removeForegroundListener = addForegroundListener(() =>
+      saveEntitlement(billing.getEntitlement()),
+    );
     return () => {
       removeListener();
-      foreground.remove();
+      removeForegroundListener();
     };
   }, [billing, database]);
 }
@@ -47,11 +44,9 @@ function SyncTask({ uid, email }: Account): ReactNode {
       return undefined;
     }
     runner.start({ uid, email });
-    const network = addNetworkStateListener((state) => state.isConnected && runner.reconnect());
-    const foreground = addForegroundListener(runner.reconnect);
+    const removeResumeListener = addResumeListener(runner.reconnect);
     return () => {
-      network.remove();
-      foreground.remove();
+      removeResumeListener();
       runner.stop();
     };
   }, [runner, uid, email, storeEntitlement]);

@@ -19,7 +19,6 @@ import { createEmulatorConfig } from '../../../dev/emulators/config';
 import { createFakeBilling, type FakeBilling } from '../../../dev/stand-ins/fake-billing';
 
 jest.mock('@/services/load-backend');
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 
 const DAY_MS = 24 * 60 * 60_000;
 

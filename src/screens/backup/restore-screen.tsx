@@ -77,7 +77,7 @@ export function RestoreScreen(): ReactNode {
       await restoreBackup(backup, { ...choices, database, media, isLogSynced, reportProgress });
       playHaptic('success');
       if (isOnboarding) {
-        // The first profile removes onboarding from under this sheet, which resets the sheet's stack.
+        // Home has replaced onboarding beneath this sheet, and shows the restored log.
         closeSheet();
         showSnackbar({ message: 'Backup restored' });
       } else {

@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
 import { type ReactNode, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useDatabase, useDraftStore } from '@/hooks/app-context';
 import { useBackendLoader } from '@/hooks/use-account';
+import { addResumeListener } from '@/services/app-events';
 
 import { lookUpQueuedCheckIns } from './check-in-queue';
 import { isBeingEdited, LOOKUP_QUERY_KEY, usePendingCheckIns } from './use-pending-check-ins';
@@ -25,13 +24,7 @@ function QueuedLookup(): ReactNode {
     refetchInterval: RETRY_INTERVAL_MS,
   });
 
-  useEffect(() => {
-    const subscriptions = [
-      addNetworkStateListener(({ isConnected }) => isConnected && void refetch()),
-      AppState.addEventListener('change', (state) => state === 'active' && void refetch()),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [refetch]);
+  useEffect(() => addResumeListener(() => void refetch()), [refetch]);
   return null;
 }
 

@@ -13,7 +13,6 @@ import { addProfile, createTestDatabase, type TestDatabase } from '@test/test-da
 import { createEmulatorConfig } from '../../../dev/emulators/config';
 
 jest.mock('@/services/load-backend');
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 
 const CLASS = createClubClass();
 const RETRY_INTERVAL_MS = 60_000;
